@@ -1,7 +1,7 @@
+import { type Browser, chromium } from '@playwright/test';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-import { type Browser, chromium } from '@playwright/test';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
 
