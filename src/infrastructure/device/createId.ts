@@ -1,0 +1,8 @@
+// uuid needs `crypto.getRandomValues`, which Hermes lacks.
+import 'react-native-get-random-values';
+
+import { v4 as createUuid } from 'uuid';
+
+export function createId(): string {
+  return createUuid();
+}
