@@ -1,0 +1,47 @@
+import { MAX_PEOPLE_PER_DECK } from '@/constants/limits';
+
+export const people = {
+  addTitle: 'Add person',
+  editTitle: 'Edit person',
+  camera: 'Camera',
+  library: 'Library',
+  cropPhoto: 'Crop photo',
+  choosePhoto: 'Choose a photo',
+  photoRequired: 'Take a photo or choose one from your library.',
+  photoFailed: 'That photo couldn’t be opened. Try another one.',
+  nameLabel: 'Name',
+  namePlaceholder: 'What you’ll call them',
+  nameRequired: 'Enter a name.',
+  noteLabel: 'Note (optional)',
+  notePlaceholder: 'How to say it, or their role',
+  exclude: 'Exclude from study',
+  excludeDetail: 'Their progress is kept',
+  learnNext: 'Learn next',
+  learnNextDetail: 'Make them your next new face',
+  isNext: 'Up next',
+  isNextDetail: 'They’re your next new face',
+  delete: 'Delete person',
+  formatDeleteTitle: (name: string) => `Delete ${name}?`,
+  deleteMessage: 'This deletes their photo and your progress with them. It can’t be undone.',
+  deleteConfirm: 'Delete',
+  cameraDenied: {
+    title: 'Camera access is off',
+    message: 'Allow the camera in Settings to take a photo, or pick one you already have.',
+    openSettings: 'Open Settings',
+    useLibrary: 'Choose from library',
+  },
+  deckFull: {
+    title: 'This deck is full',
+    message: `A deck holds up to ${MAX_PEOPLE_PER_DECK} people. Delete someone, or start another deck.`,
+    back: 'Back to deck',
+  },
+  missing: {
+    title: 'This person is gone',
+    message: 'They were deleted from this deck.',
+  },
+  interruptedPhoto: {
+    title: 'Your photo is still here',
+    message: 'Your phone closed Byname while the camera was open. Which deck is the photo for?',
+    discard: 'Discard photo',
+  },
+};

@@ -1,0 +1,7 @@
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+export function formatPeople(count: number): string {
+  return formatCount(count, 'person', 'people');
+}

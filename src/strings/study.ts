@@ -1,0 +1,41 @@
+export const study = {
+  formatInPlay: (count: number) => `${count} in play`,
+  formatSessionCount: (count: number) => `${count} this session`,
+  formatRemaining: (count: number) => `${count} to go`,
+  undo: 'Undo last answer',
+  newFace: 'New face',
+  introductionHint: 'Say it out loud once',
+  gotIt: 'Got it',
+  question: 'Who is this?',
+  questionHint: 'Say the name, then tap',
+  showName: 'Show name',
+  editPerson: 'Edit person',
+  right: 'Right',
+  wrong: 'Wrong',
+  knewIt: 'Knew it',
+  blanked: 'Blanked',
+  addFace: 'Add Face',
+  addFaceReady: 'Ready? Add Face',
+  empty: {
+    title: 'Add people to study',
+    message: 'This deck has no one in it, or everyone is excluded.',
+  },
+  nobodyInPlay: {
+    title: 'No one is in play yet',
+    message: 'Study this deck first, then come back to check everyone.',
+  },
+  saveFailed: {
+    title: 'Progress not saved',
+    message:
+      'Your last answers couldn’t be saved. This phone may be low on storage: free up space and try again.',
+    dismiss: 'Not now',
+  },
+  summary: {
+    title: 'Nice work',
+    cards: 'cards',
+    right: 'right',
+    known: 'known',
+    missed: 'Worth another look',
+    noMisses: 'You didn’t miss a single name.',
+  },
+};
