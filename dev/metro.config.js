@@ -1,0 +1,9 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+const path = require('node:path');
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [path.dirname(__dirname)];
+
+// NativeWind resolves `input` against the working directory, which is the repository root.
+module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16 });

@@ -1,0 +1,15 @@
+import type { SystemServices } from '@/domain/services/SystemServices';
+
+function doNothing(): void {}
+
+/** A hidden tab keeps running, so the preview counts as always in the foreground. */
+export const browserSystem: SystemServices = {
+  playHaptic: doNothing,
+  openAppSettings: async () => console.info('On a phone, this opens the system settings.'),
+  acquireWakeLock: () => doNothing,
+  getBackgroundCount: () => 0,
+  waitUntilForeground: () => Promise.resolve(),
+  getCurrentTime: () => new Date(),
+  createId: () => crypto.randomUUID(),
+  getRandomNumber: () => Math.random(),
+};

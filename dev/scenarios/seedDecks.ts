@@ -1,0 +1,103 @@
+import { subDays } from 'date-fns';
+
+import { MAX_THUMBNAIL_SIDE } from '@/constants/limits';
+import type { Deck } from '@/domain/entities/deck';
+import { fitSize, normalizeRect, type Size } from '@/domain/entities/geometry';
+import { INITIAL_PROGRESS, type Person } from '@/domain/entities/person';
+import { getImagePath, type ImageCopy } from '@/domain/repositories/DeckStore';
+import { SAMPLE_IMAGE_SIZE } from '@/features/decks/samplePeople';
+import { createStores } from '@/infrastructure/stores/createStores';
+
+import type { DeckSeed, PersonSeed } from './deckSeeds';
+import {
+  drawPhoto,
+  getPersonName,
+  getPortraitRect,
+  getSamplePerson,
+  loadPortrait,
+} from './portraits';
+import type { BrowserStorage } from '../storage/createBrowserStorage';
+
+const THUMBNAIL_BOUNDS: Size = { width: MAX_THUMBNAIL_SIDE, height: MAX_THUMBNAIL_SIDE };
+const KNOWN_BOX = 3;
+
+/** Earlier decks are newer, and every deck is older than its last study date. */
+function buildDeck(seed: DeckSeed, deckIndex: number): Deck {
+  const { id, name, studiedDaysAgo, isSample = false, sourceFileName = null } = seed;
+  const now = new Date();
+  const wasStudied = studiedDaysAgo !== undefined;
+  return {
+    id,
+    name,
+    isSample,
+    sourceFileName,
+    createdAt: subDays(now, 500 + deckIndex).toISOString(),
+    lastStudiedAt: wasStudied ? subDays(now, studiedDaysAgo).toISOString() : null,
+    cardCounter: wasStudied ? seed.people.length : 0,
+  };
+}
+
+function buildPerson(deck: Deck, seed: PersonSeed, sortIndex: number): Person {
+  const { name = getPersonName(seed.personIndex), imageSize = SAMPLE_IMAGE_SIZE, box } = seed;
+  const id = `${deck.id}-${sortIndex}`;
+  return {
+    id,
+    deckId: deck.id,
+    name,
+    importedName: deck.sourceFileName ? name : null,
+    note: seed.note ?? '',
+    excluded: seed.excluded ?? false,
+    sortIndex,
+    originalImagePath: getImagePath(deck.id, `${id}-original`),
+    thumbnailPath: getImagePath(deck.id, `${id}-thumbnail`),
+    originalImageSize: imageSize,
+    crop: seed.isCropped ? normalizeRect(getPortraitRect(imageSize), imageSize) : null,
+    ...INITIAL_PROGRESS,
+    ...(box !== undefined && {
+      box,
+      introducedAt: 0,
+      everKnown: box >= KNOWN_BOX,
+      lastShownAt: sortIndex,
+    }),
+  };
+}
+
+/** Saves `deckSeeds` through a deck store of its own, so the app starts with nothing cached. */
+export async function seedDecks(storage: BrowserStorage, deckSeeds: DeckSeed[]): Promise<void> {
+  const { deckStore } = createStores(storage);
+  const photoUris = new Map<string, string>();
+
+  async function getPhotoUri(personIndex: number, size: Size): Promise<string> {
+    const key = `${getSamplePerson(personIndex).name} ${size.width}x${size.height}`;
+    const uri =
+      photoUris.get(key) ??
+      storage.createFile(await drawPhoto(await loadPortrait(personIndex), size));
+    photoUris.set(key, uri);
+    return uri;
+  }
+
+  for (const [deckIndex, deckSeed] of deckSeeds.entries()) {
+    const deck = buildDeck(deckSeed, deckIndex);
+    const people: Person[] = [];
+    const imageCopies: ImageCopy[] = [];
+    const missingPaths: string[] = [];
+
+    for (const [sortIndex, seed] of deckSeed.people.entries()) {
+      const person = buildPerson(deck, seed, sortIndex);
+      const { originalImagePath, originalImageSize, thumbnailPath, crop } = person;
+      const thumbnailSize = crop ? THUMBNAIL_BOUNDS : fitSize(originalImageSize, THUMBNAIL_BOUNDS);
+      people.push(person);
+      imageCopies.push(
+        {
+          path: originalImagePath,
+          sourceUri: await getPhotoUri(seed.personIndex, originalImageSize),
+        },
+        { path: thumbnailPath, sourceUri: await getPhotoUri(seed.personIndex, thumbnailSize) },
+      );
+      if (seed.isImageMissing) missingPaths.push(originalImagePath, thumbnailPath);
+    }
+
+    await deckStore.createDeck({ deck, people }, { imageCopies });
+    for (const path of missingPaths) await storage.deletePath(path);
+  }
+}
