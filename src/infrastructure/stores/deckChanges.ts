@@ -1,15 +1,17 @@
 import { MAX_PEOPLE_PER_DECK } from '@/constants/limits';
 import type { DeckRecord } from '@/domain/entities/deck';
-import type { Person } from '@/domain/entities/person';
+import { type Person, personSchema } from '@/domain/entities/person';
 import { DeckFullError } from '@/domain/errors';
 import type { ImageCopy } from '@/domain/repositories/DeckStore';
 
 import { validateDeck } from './deckFormat';
 import { collectImagePaths } from './imagePaths';
 
+const PERSON_FIELD_NAMES = personSchema.keyof().options;
+
 /**
- * Throws if `record` is too large or would be unreadable at the next launch. People who are the
- * same objects as in `previousPeople` are not validated again, so an answer validates one person.
+ * Throws if `record` is too large or would be unreadable at the next launch. People who equal their
+ * entry in `previousPeople` are not validated again, so an answer validates one person.
  */
 export function validateChange(deckId: string, previousPeople: Person[], record: DeckRecord): void {
   const { deck, people } = record;
@@ -19,8 +21,17 @@ export function validateChange(deckId: string, previousPeople: Person[], record:
       throw new Error(`Duplicate person id: deckId=${deckId}`);
     }
   }
-  const changedPeople = people.filter((person, index) => person !== previousPeople[index]);
+  const changedPeople = people.filter(
+    (person, index) => !isUnchanged(person, previousPeople[index]),
+  );
   validateDeck(deckId, { deck, people: changedPeople });
+}
+
+function isUnchanged(person: Person, previousPerson: Person | undefined): boolean {
+  return (
+    person === previousPerson ||
+    PERSON_FIELD_NAMES.every((fieldName) => person[fieldName] === previousPerson?.[fieldName])
+  );
 }
 
 /** Returns one copy for each image that `people` uses and `previousPeople` does not. */
