@@ -11,6 +11,9 @@ export type ParsedDeck =
 
 export const UNREADABLE_DECK: ParsedDeck = { status: 'damaged', cause: 'unreadable' };
 
+/** Launch validates every person, and without a JIT the compiled parser is several times faster. */
+const compiledRecordSchema = z.compile(deckRecordSchema);
+
 const versionSchema = z.object({ schemaVersion: z.int().positive() });
 
 export function serializeDeck({ deck, people }: DeckRecord): string {
@@ -32,7 +35,7 @@ export function parseDeck(deckId: string, json: string): ParsedDeck {
 
 /** Returns `value` as a record of the deck `deckId`, or throws. */
 export function validateDeck(deckId: string, value: unknown): DeckRecord {
-  const record = deckRecordSchema.parse(value);
+  const record = compiledRecordSchema.parse(value);
   if (record.deck.id !== deckId) {
     throw new Error(`Deck id mismatch: expected=${deckId}, actual=${record.deck.id}`);
   }
