@@ -48,10 +48,13 @@ async function saveCrops(source: ImageRef, requests: CropRequest[]): Promise<Ima
   }
 }
 
-function saveCrop(source: ImageRef, { rect, maxSide }: CropRequest): Promise<ImageFile> {
+async function saveCrop(source: ImageRef, { rect, maxSide }: CropRequest): Promise<ImageFile> {
   const { x, y, w, h } = getPixelRect(rect, source);
   const context = ImageManipulator.manipulate(source);
-  context.crop({ originX: x, originY: y, width: w, height: h });
+  // Android copies the bitmap for any crop, which doubles the memory for a full camera frame.
+  if (w < source.width || h < source.height) {
+    context.crop({ originX: x, originY: y, width: w, height: h });
+  }
   if (Math.max(w, h) > maxSide) {
     context.resize(getScaledSize({ width: w, height: h }, maxSide));
   }
