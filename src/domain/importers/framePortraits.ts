@@ -1,0 +1,91 @@
+import type { PageAnalysis } from './analyzePage';
+import {
+  createBox,
+  getArea,
+  getBottom,
+  getCenterX,
+  getCenterY,
+  getFaceSize,
+  getOverlapRatio,
+  getPageBox,
+  getRight,
+  intersectBoxes,
+  padBox,
+  uniteBoxes,
+} from './boxes';
+import type { Box, RenderRequest } from './pageScan';
+import { limitRenderScale } from './scanning/renderScale';
+import { findBest, getMedian } from './statistics';
+import { clampNumber } from '../entities/geometry';
+
+/** `crop` is a square inside `original`. */
+export type PortraitFrame = { face: Box; original: Box; crop: Box };
+
+/** In face sizes: the side of the default crop, and the original's reach from the face's center. */
+const CROP_SIDE = 1.4;
+const ORIGINAL_REACH = { side: 1.15, up: 1.15, down: 1.35 };
+/** In face sizes: the area around a neighbor's face box that its hair and shoulders take. */
+const NEIGHBOR_MARGIN = 0.35;
+/** In ems: room for accents, descenders and the error of a line's box. */
+const TEXT_MARGIN = 0.35;
+/** The share of a face box's width and height that no cut may remove. */
+const FACE_CORE_SHARE = 0.5;
+
+/** Pixels across a default crop, for a full-width card. */
+const TARGET_CROP_PIXELS = 720;
+/** 432 pixels per inch. The photos in a PDF seldom hold more detail than that. */
+const MAX_PORTRAIT_SCALE = 6;
+
+/** Returns the largest part of `frame` that lies on one side of `obstacle` and keeps `core`. */
+function cutAway(frame: Box, obstacle: Box, core: Box): Box {
+  if (getOverlapRatio(frame, obstacle) === 0) return frame;
+  const [right, bottom] = [getRight(frame), getBottom(frame)];
+  const parts = [
+    obstacle.y >= getBottom(core) && createBox(frame.x, frame.y, right, obstacle.y),
+    getBottom(obstacle) <= core.y && createBox(frame.x, getBottom(obstacle), right, bottom),
+    obstacle.x >= getRight(core) && createBox(frame.x, frame.y, obstacle.x, bottom),
+    getRight(obstacle) <= core.x && createBox(getRight(obstacle), frame.y, right, bottom),
+  ].filter((part) => part !== false);
+  return findBest(parts, getArea) ?? frame;
+}
+
+/** Returns a square around the face, moved and then shrunk until it is inside `original`. */
+function fitCrop(face: Box, original: Box): Box {
+  const side = Math.min(CROP_SIDE * getFaceSize(face), original.w, original.h);
+  return {
+    x: clampNumber(getCenterX(face) - side / 2, original.x, getRight(original) - side),
+    y: clampNumber(getCenterY(face) - side / 2, original.y, getBottom(original) - side),
+    w: side,
+    h: side,
+  };
+}
+
+function frameFace(face: Box, obstacles: Box[], pageBox: Box): PortraitFrame {
+  const [x, y, size] = [getCenterX(face), getCenterY(face), getFaceSize(face)];
+  const { side, up, down } = ORIGINAL_REACH;
+  const reach = createBox(x - side * size, y - up * size, x + side * size, y + down * size);
+  const coreInset = (1 - FACE_CORE_SHARE) / 2;
+  const core = padBox(face, -coreInset * face.w, -coreInset * face.h);
+  const original = obstacles.reduce(
+    (frame, obstacle) => cutAway(frame, obstacle, core),
+    intersectBoxes(reach, pageBox),
+  );
+  return { face, original, crop: fitCrop(face, original) };
+}
+
+/** Frames each face of the page, in order, so that no text and no other face shows. */
+export function framePortraits({ scan, lines }: PageAnalysis): PortraitFrame[] {
+  const textBoxes = lines.map(({ box, fontSize }) => padBox(box, TEXT_MARGIN * fontSize));
+  const headBoxes = scan.faces.map((face) => padBox(face, NEIGHBOR_MARGIN * getFaceSize(face)));
+  return scan.faces.map((face, index) => {
+    const neighborBoxes = headBoxes.filter((_, otherIndex) => otherIndex !== index);
+    return frameFace(face, [...textBoxes, ...neighborBoxes], getPageBox(scan.pageSize));
+  });
+}
+
+/** Returns the one render that all of a page's portraits are cut from. */
+export function planPortraitRender(frames: PortraitFrame[]): RenderRequest {
+  const box = uniteBoxes(frames.map(({ original }) => original));
+  const scale = TARGET_CROP_PIXELS / getMedian(frames.map(({ crop }) => crop.w));
+  return { box, scale: limitRenderScale(Math.min(scale, MAX_PORTRAIT_SCALE), box) };
+}

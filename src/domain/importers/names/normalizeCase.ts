@@ -1,0 +1,38 @@
+import type { NameWord } from './classifyWord';
+import { isCapitals } from './findNameInPhrase';
+import { PARTICLES } from './vocabulary';
+
+/** Among normal words, capitals this short are initials ("AJ Okafor"). */
+const MAX_INITIALS_LENGTH = 2;
+
+function capitalizeWord(text: string): string {
+  return text
+    .toLowerCase()
+    .replace(/i\u0307/g, 'i')
+    .replace(/(?:^|[-\s("“])\p{L}/gu, (start) => start.toUpperCase())
+    .replace(
+      /\b(?:Mc|[ODL]['’])\p{L}/gu,
+      (start) => start.slice(0, -1) + start.slice(-1).toUpperCase(),
+    );
+}
+
+function normalizeWord(word: NameWord, isInnerWord: boolean): string {
+  const isRomanNumeral = word.kind === 'suffix' && word.key.startsWith('i');
+  if (!isCapitals(word.text) || word.kind === 'initial' || isRomanNumeral) return word.text;
+  return isInnerWord && PARTICLES.has(word.key)
+    ? word.text.toLowerCase()
+    : capitalizeWord(word.text);
+}
+
+/** Writes words in capitals in normal case, and leaves the others as they are printed. */
+export function normalizeCase(words: NameWord[]): string {
+  return words
+    .map((word, index) => {
+      const isInitials =
+        index === 0 &&
+        word.key.length <= MAX_INITIALS_LENGTH &&
+        (!/[aeiouy]/.test(word.key) || !words.slice(1).some(({ text }) => isCapitals(text)));
+      return isInitials ? word.text : normalizeWord(word, index > 0 && index < words.length - 1);
+    })
+    .join(' ');
+}

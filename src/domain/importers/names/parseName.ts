@@ -1,0 +1,92 @@
+import type { NameWord } from './classifyWord';
+import { countNameWords, findNameInPhrase, type PhraseName } from './findNameInPhrase';
+import { NAME_LABELS } from './vocabulary';
+import { findBest } from '../statistics';
+import { getWordKey } from '../text/embeddedText';
+
+/** The name on a line of text. */
+export type ParsedName = {
+  words: NameWord[];
+  /** Name-like words after a comma: given names in "Okafor, Ada", or else a role or place. */
+  wordsAfterComma: NameWord[];
+  /** How much the line looks like a person's name: 0 for none, about 1 for a typical one. */
+  score: number;
+  /** Whether nothing follows the name, so that it can continue on the next line. */
+  endsLine: boolean;
+};
+
+/** A name is usually the first phrase of its line. */
+const LATER_PHRASE_FACTOR = 0.7;
+const LABELLED_NAME_SCORE = 1.3;
+/** The least score at which words after a comma can be given names. */
+const MIN_GIVEN_NAME_SCORE = 0.3;
+
+const PRONOUNS = /[([]?\b(?:she|he|they|ze|xe|any)\s?\/\s?[a-z]+(?:\s?\/\s?[a-z]+)?[)\]]?/gi;
+/** Captures the separator. A hyphen or slash separates only with spaces around it. */
+const PHRASE_SEPARATOR = /\s*([,;:|•–—]|\s[-/·]\s|\sas\s|\.{3,})\s*/;
+/** ", Jr." belongs to the name before it. The comma is restored in the word's text. */
+const COMMA_BEFORE_SUFFIX = /,\s*(?=(?:[JS]r|[JS]R|II|III|IV)\b)/g;
+const FOOTNOTE_MARK = /[*†‡]+/g;
+
+type Phrase = { name: PhraseName; text: string; separatorBefore: string };
+
+function splitPhrases(text: string): Phrase[] {
+  const parts = text.split(PHRASE_SEPARATOR);
+  return parts.flatMap((part, index) =>
+    index % 2 === 0
+      ? [{ name: findNameInPhrase(part), text: part, separatorBefore: parts[index - 1] ?? '' }]
+      : [],
+  );
+}
+
+function isNameLabel(phrase: Phrase | undefined): boolean {
+  return NAME_LABELS.has(getWordKey(phrase?.text.split(' ').at(-1) ?? ''));
+}
+
+function getWordsAfterComma(phrase: Phrase, nextPhrase: Phrase | undefined): NameWord[] {
+  if (!phrase.name.endsPhrase || nextPhrase?.separatorBefore !== ',') return [];
+  const { words, score } = nextPhrase.name;
+  const isInitials = words.every(({ kind }) => kind === 'initial');
+  return score >= MIN_GIVEN_NAME_SCORE || isInitials ? words : [];
+}
+
+function parsePhrase(phrase: Phrase, index: number, phrases: Phrase[]): ParsedName {
+  const { words } = phrase.name;
+  const wordsAfterComma = getWordsAfterComma(phrase, phrases[index + 1]);
+  const lastIndex = wordsAfterComma.length > 0 ? index + 1 : index;
+  const isLastPhrase = phrases.slice(lastIndex + 1).every(({ text }) => text === '');
+  const endsLine = isLastPhrase && Boolean(phrases[lastIndex]?.name.endsPhrase);
+
+  const isFamilyName = wordsAfterComma.length > 0 && countNameWords(words) === 1;
+  const isLabel = phrases[index + 1]?.separatorBefore === ':' && countNameWords(words) < 2;
+  let score = isFamilyName && phrase.name.score >= MIN_GIVEN_NAME_SCORE ? 1 : phrase.name.score;
+  if (index > 0) score *= LATER_PHRASE_FACTOR;
+  if (isLabel) score = 0;
+  if (words.length > 0 && isNameLabel(phrases[index - 1])) score = LABELLED_NAME_SCORE;
+  return { words, wordsAfterComma, score, endsLine };
+}
+
+/** Puts the comma of "Boyle, Jr." back on the word before the suffix. */
+function restoreSuffixComma(words: NameWord[], text: string): NameWord[] {
+  return words.map((word, index) =>
+    words[index + 1]?.kind === 'suffix' && text.includes(`${word.text},`)
+      ? { ...word, text: `${word.text},` }
+      : word,
+  );
+}
+
+/** Finds the name on a line, leaving out labels, IDs, pronouns, roles, degrees and sentences. */
+export function parseName(text: string): ParsedName {
+  const cleanedText = text
+    .replace(PRONOUNS, ' | ')
+    .replace(FOOTNOTE_MARK, '')
+    .replace(COMMA_BEFORE_SUFFIX, ' ')
+    .trim();
+  const name = findBest(splitPhrases(cleanedText).map(parsePhrase), ({ score }) => score);
+  if (!name?.score) return { words: [], wordsAfterComma: [], score: 0, endsLine: false };
+  return {
+    ...name,
+    words: restoreSuffixComma(name.words, text),
+    endsLine: name.endsLine && !cleanedText.endsWith('|'),
+  };
+}

@@ -1,0 +1,103 @@
+import { type Direction, DIRECTIONS, isNearFace, isSameOffset, type Placement } from './placement';
+import { MIN_PLAUSIBLE_SCORE, type NameOption } from './rankNameLines';
+import { type CaptionLine, getFirstLine } from '../names/captionLines';
+import type { Box } from '../pageScan';
+import { findBest, getMean, getSum } from '../statistics';
+
+/** Faces whose names are printed at the same offset. */
+export type Section = { direction: Direction; options: NameOption[]; score: number };
+
+/** For each direction and face, the possible names, best first. */
+export type OptionTable = Record<Direction, NameOption[][]>;
+
+/** How many options are tried as the model of a section. It bounds the work on a dense page. */
+const MAX_MODEL_COUNT = 16;
+/** A section of this many faces supports a name whose wording is unlikely. */
+const MIN_SUPPORTING_SECTION_SIZE = 3;
+/** Each later direction loses this share: little among many faces, and decisively for one. */
+const PREFERENCE_STEP = 0.01;
+const SINGLE_FACE_PREFERENCE_STEP = 0.17;
+/** The factor for a direction that the rest of the document does not use. */
+const UNUSUAL_DIRECTION_FACTOR = 0.93;
+/** Subtracted once per section, so that one arrangement beats several that explain as much. */
+const SECTION_COST = 0.15;
+
+function sampleEvenly<Item>(items: Item[], maxCount: number): Item[] {
+  const step = Math.ceil(items.length / maxCount);
+  return items.filter((_, index) => index % step === 0);
+}
+
+/** Drops options that neither their wording and distance nor a repeated offset justify. */
+function selectJustified(options: NameOption[], usual: Placement | null): NameOption[] {
+  const isSupported =
+    options.length >= MIN_SUPPORTING_SECTION_SIZE &&
+    getMean(options.map(({ line }) => line.nameScore)) >= MIN_PLAUSIBLE_SCORE;
+  if (isSupported) return options;
+
+  const plausibleOptions = options.filter(({ line }) => line.name.score >= MIN_PLAUSIBLE_SCORE);
+  return plausibleOptions.filter(
+    (option) =>
+      plausibleOptions.length > 1 || isNearFace(option) || (usual && isSameOffset(option, usual)),
+  );
+}
+
+function getDirectionFactor(
+  direction: Direction,
+  faceCount: number,
+  usual: Placement | null,
+): number {
+  if (usual) return usual.direction === direction ? 1 : UNUSUAL_DIRECTION_FACTOR;
+  const step = faceCount === 1 ? SINGLE_FACE_PREFERENCE_STEP : PREFERENCE_STEP;
+  return 1 - step * Math.min(DIRECTIONS.indexOf(direction), DIRECTIONS.indexOf('right'));
+}
+
+/** Returns the best section in one direction among the faces and stacks that are still free. */
+function findSection(
+  table: OptionTable,
+  direction: Direction,
+  taken: Set<Box | CaptionLine>,
+  usual: Placement | null,
+): Section | undefined {
+  const bestOptions = table[direction].flatMap(
+    (options) => options.find(({ face, line }) => !taken.has(face) && !taken.has(line)) ?? [],
+  );
+  const factor = getDirectionFactor(direction, table[direction].length, usual);
+  const sections = sampleEvenly(bestOptions, MAX_MODEL_COUNT)
+    .map((model) => bestOptions.filter((option) => isSameOffset(option, model)))
+    .map((options) => selectJustified(options, usual))
+    .filter((options) => options.length > 0)
+    .map((options) => {
+      const score = factor * getSum(options.map((option) => option.score)) - SECTION_COST;
+      return { direction, options, score };
+    });
+  return findBest(sections, ({ score }) => score);
+}
+
+/** Takes the face, and the whole stack of its name: the other lines are that person's details. */
+function takeOption({ face, line }: NameOption, taken: Set<Box | CaptionLine>): void {
+  taken.add(face);
+  for (let next: CaptionLine | null = getFirstLine(line); next; next = next.next) taken.add(next);
+}
+
+/**
+ * Explains a page by starting with the best section in `firstDirection`, and then adding the best
+ * remaining section until none is left. Each face and each caption is used once.
+ */
+export function findSections(
+  table: OptionTable,
+  firstDirection: Direction,
+  usual: Placement | null,
+): Section[] {
+  const taken = new Set<Box | CaptionLine>();
+  const sections: Section[] = [];
+  let section = findSection(table, firstDirection, taken, usual);
+  while (section && section.score > 0) {
+    sections.push(section);
+    section.options.forEach((option) => takeOption(option, taken));
+    section = findBest(
+      DIRECTIONS.flatMap((direction) => findSection(table, direction, taken, usual) ?? []),
+      ({ score }) => score,
+    );
+  }
+  return sections;
+}

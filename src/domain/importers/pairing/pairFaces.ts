@@ -1,0 +1,99 @@
+import { type Caption, collectCaptions } from './collectCaptions';
+import { findSections, type OptionTable, type Section } from './findSections';
+import { type Direction, DIRECTIONS, isSameOffset, type Placement } from './placement';
+import {
+  learnLineStyle,
+  type LineStyle,
+  MIN_PLAUSIBLE_SCORE,
+  type NameOption,
+  rankNameLines,
+} from './rankNameLines';
+import { type CaptionLine, getFirstLine } from '../names/captionLines';
+import type { Box } from '../pageScan';
+import { findBest, getSum } from '../statistics';
+
+export type CaptionTable = Record<Direction, Caption[]>;
+
+/** A face with the first line of its name. */
+export type Pairing = Placement & { isDoubtful: boolean };
+
+/** What the whole document shows, for pages that have too few faces to show it themselves. */
+export type DocumentLayout = { usualPlacement: Placement; lineStyle: LineStyle };
+
+/** A page with fewer faces takes its line style from the document. */
+const MIN_SELF_EXPLAINING_FACE_COUNT = 4;
+/** A pairing is doubtful if another explanation of the page reaches this share of its score. */
+const MIN_RIVAL_PAGE_SHARE = 0.96;
+/** The same, for another line of the caption. */
+const MIN_RIVAL_LINE_SHARE = 0.88;
+
+function mapDirections<Value>(getValue: (direction: Direction) => Value): Record<Direction, Value> {
+  return {
+    below: getValue('below'),
+    above: getValue('above'),
+    right: getValue('right'),
+    left: getValue('left'),
+  };
+}
+
+const getTotalScore = (sections: Section[]): number => getSum(sections.map(({ score }) => score));
+const listOptions = (sections: Section[]): NameOption[] =>
+  sections.flatMap(({ options }) => options);
+
+export function createCaptionTable(faces: Box[], lines: CaptionLine[]): CaptionTable {
+  return mapDirections((direction) => collectCaptions(faces, lines, direction));
+}
+
+function rankOptions(captionTable: CaptionTable, layout: DocumentLayout | null): OptionTable {
+  return mapDirections((direction) => {
+    const captions = captionTable[direction];
+    const usesDocumentStyle =
+      layout?.usualPlacement.direction === direction &&
+      captions.length < MIN_SELF_EXPLAINING_FACE_COUNT;
+    const style = usesDocumentStyle ? layout.lineStyle : learnLineStyle(captions);
+    return captions.map((caption) => rankNameLines(caption, style));
+  });
+}
+
+/** Returns the faces for which an almost equally good explanation of the page has another caption. */
+function findContestedFaces(best: Section[], explanations: Section[][]): Set<Box> {
+  const stacksByFace = new Map(
+    listOptions(best).map(({ face, line }) => [face, getFirstLine(line)]),
+  );
+  const rivalOptions = explanations
+    .filter((sections) => getTotalScore(sections) >= MIN_RIVAL_PAGE_SHARE * getTotalScore(best))
+    .flatMap(listOptions)
+    .filter(({ face, line }) => stacksByFace.get(face) !== getFirstLine(line));
+  return new Set(rivalOptions.map(({ face }) => face));
+}
+
+/** Returns the faces whose caption has a second line that is almost as likely to be the name. */
+function findFacesWithRivalLine(optionsByFace: NameOption[][]): Box[] {
+  return optionsByFace.flatMap(([first, second]) =>
+    first && second && second.score >= MIN_RIVAL_LINE_SHARE * first.score ? [first.face] : [],
+  );
+}
+
+/** Pairs faces with names by the arrangement that explains the whole page best. */
+export function pairFaces(captionTable: CaptionTable, layout: DocumentLayout | null): Pairing[] {
+  const usual = layout?.usualPlacement ?? null;
+  const table = rankOptions(captionTable, layout);
+  const explanations = DIRECTIONS.map((direction) => findSections(table, direction, usual));
+  const sections = findBest(explanations, getTotalScore) ?? [];
+  const contestedFaces = findContestedFaces(sections, explanations);
+
+  return sections.flatMap(({ direction, options }) => {
+    const facesWithRivalLine = new Set(findFacesWithRivalLine(table[direction]));
+    const isException = options.length === 1 && direction !== sections[0]?.direction;
+    return options.map((option) => ({
+      face: option.face,
+      line: option.line,
+      direction,
+      isDoubtful:
+        contestedFaces.has(option.face) ||
+        facesWithRivalLine.has(option.face) ||
+        option.line.name.score < MIN_PLAUSIBLE_SCORE ||
+        (isException && !(usual && isSameOffset(option, usual))),
+    }));
+  });
+}

@@ -1,0 +1,91 @@
+import type { Caption } from './collectCaptions';
+import { getGap, getSideGap, type Placement } from './placement';
+import { getFaceSize } from '../boxes';
+import type { CaptionLine } from '../names/captionLines';
+import { getMedian, getSum } from '../statistics';
+import { getSizeRatio } from '../text/fontSize';
+
+/** A possible name of a face. A typical name next to its face scores about 1. */
+export type NameOption = Placement & { score: number };
+
+/** Which line of a caption holds the name, learned from captions that share a direction. */
+export type LineStyle = {
+  /** By line index, relative to the best index. */
+  indexScores: number[];
+  fontSize: number;
+};
+
+/** A line with this `nameScore` can be a name without support from the page's arrangement. */
+export const MIN_PLAUSIBLE_SCORE = 0.35;
+/** A name comes before the details, so a full name earlier in the caption lowers a line by this. */
+const EARLIER_NAME_DISCOUNT = 0.28;
+/** A name is seldom smaller than the details. The factor for small type stops at this. */
+const MIN_PROMINENCE = 0.65;
+/** The factors for a line at an index, and of a size, that the other captions' names do not have. */
+const MIN_INDEX_FACTOR = 0.4;
+const MIN_SIZE_FACTOR = 0.6;
+/** Measured sizes of the same type differ by up to this ratio. */
+const SIZE_TOLERANCE = 1.1;
+/** The share of the score that one face size of distance costs, along and across the direction. */
+const GAP_COST = 0.05;
+const SIDE_GAP_COST = 0.25;
+
+function getProximity(placement: Placement): number {
+  const cost = GAP_COST * Math.max(0, getGap(placement)) + SIDE_GAP_COST * getSideGap(placement);
+  return 1 / (1 + cost / getFaceSize(placement.face));
+}
+
+/** Scores each line by its wording, its order and its size within the caption. */
+function scoreLines({ face, direction, lines }: Caption): number[] {
+  const plausibleLines = lines.filter((line) => line.nameScore >= MIN_PLAUSIBLE_SCORE);
+  const maxFontSize = Math.max(0, ...plausibleLines.map((line) => line.fontSize));
+  let orderFactor = 1;
+  return lines.map((line) => {
+    const prominence = Math.max(MIN_PROMINENCE, Math.min(1, line.fontSize / maxFontSize));
+    const score =
+      line.nameScore * orderFactor * prominence * getProximity({ face, line, direction });
+    orderFactor *= 1 - EARLIER_NAME_DISCOUNT * Math.min(1, line.nameScore) ** 2;
+    return score;
+  });
+}
+
+export function learnLineStyle(captions: Caption[]): LineStyle {
+  const scoresByCaption = captions.map(scoreLines);
+  const lineCount = Math.max(0, ...captions.map(({ lines }) => lines.length));
+  const totals = Array.from({ length: lineCount }, (_, index) =>
+    getSum(scoresByCaption.map((scores) => scores[index] ?? 0)),
+  );
+  const bestTotal = Math.max(Number.EPSILON, ...totals);
+  const bestIndex = totals.indexOf(bestTotal);
+  const nameLines = captions.flatMap(({ lines }) => lines[bestIndex] ?? []);
+  return {
+    indexScores: totals.map((total) => total / bestTotal),
+    fontSize: getMedian(nameLines.map((line) => line.fontSize)),
+  };
+}
+
+function getStyleFactor(line: CaptionLine, index: number, style: LineStyle): number {
+  const indexScore = style.indexScores[index] ?? 0;
+  const sizeAgreement = SIZE_TOLERANCE / getSizeRatio(line.fontSize, style.fontSize);
+  return (
+    (MIN_INDEX_FACTOR + (1 - MIN_INDEX_FACTOR) * indexScore ** 2) *
+    Math.max(MIN_SIZE_FACTOR, Math.min(1, sizeAgreement ** 2))
+  );
+}
+
+/**
+ * Returns the caption's possible names, best first. The square root weakens a line's own wording
+ * against the page's style, so that a one-word name beats the two-word role under it.
+ */
+export function rankNameLines(caption: Caption, style: LineStyle): NameOption[] {
+  const { face, direction } = caption;
+  return caption.lines
+    .map((line, index) => {
+      const placement = { face, line, direction };
+      const score =
+        Math.sqrt(line.nameScore) * getStyleFactor(line, index, style) * getProximity(placement);
+      return { ...placement, score };
+    })
+    .filter(({ score }) => score > 0)
+    .sort((first, second) => second.score - first.score);
+}

@@ -1,0 +1,96 @@
+import type { PageAnalysis } from './analyzePage';
+import { getPageBox, intersectBoxes, uniteBoxes } from './boxes';
+import { getMinWordConfidence, rateName } from './confidence';
+import { detectNameStyle, formatName, type NameStyle } from './names/formatName';
+import { detectWrapStyle, type JoinedName, joinWrappedName } from './names/joinWrappedName';
+import type { Box, PageScan } from './pageScan';
+import { findFacelessNames } from './pairing/findFacelessNames';
+import { pairDocument } from './pairing/pairDocument';
+import { normalizeRect, type Rect } from '../entities/geometry';
+import type { ImportCandidate, UnmatchedName } from '../entities/rosterImport';
+
+export type FaceName = Pick<
+  ImportCandidate,
+  'tempId' | 'pageIndex' | 'nameText' | 'printedName' | 'captionRect' | 'confidence' | 'included'
+>;
+
+export type PageNames = {
+  /** One per face of the page, in the same order. */
+  faceNames: FaceName[];
+  unmatchedNames: UnmatchedName[];
+};
+
+/** A page's names before the document's name style is known. */
+type JoinedPage = {
+  scan: PageScan;
+  namesByFace: Map<Box, JoinedName & { confidence: number }>;
+  facelessNames: (JoinedName & { expectedFace: Box })[];
+};
+
+const NO_NAME = {
+  nameText: '',
+  printedName: '',
+  captionRect: null,
+  confidence: 0,
+  included: false,
+};
+
+function joinPageNames({ scan, lines, pairings }: PageAnalysis): JoinedPage {
+  const wrapStyle = detectWrapStyle(pairings.map(({ line }) => line));
+  const minWordConfidence = getMinWordConfidence(scan.words);
+  return {
+    scan,
+    namesByFace: new Map(
+      pairings.map(({ face, line, isDoubtful }) => {
+        const joined = joinWrappedName(line, wrapStyle);
+        return [face, { ...joined, confidence: rateName(joined, isDoubtful, minWordConfidence) }];
+      }),
+    ),
+    facelessNames: findFacelessNames(scan, lines, pairings).map(({ line, expectedFace }) => ({
+      ...joinWrappedName(line, wrapStyle),
+      expectedFace,
+    })),
+  };
+}
+
+function formatPageNames(
+  { scan, namesByFace, facelessNames }: JoinedPage,
+  style: NameStyle,
+): PageNames {
+  const { pageIndex, pageSize } = scan;
+  const toRect = (box: Box): Rect =>
+    normalizeRect(intersectBoxes(box, getPageBox(pageSize)), pageSize);
+  const getCaptionRect = ({ lines }: JoinedName): Rect =>
+    toRect(uniteBoxes(lines.map(({ box }) => box)));
+
+  return {
+    faceNames: scan.faces.map((face, index) => {
+      const identity = { tempId: `face-${pageIndex}-${index}`, pageIndex };
+      const joined = namesByFace.get(face);
+      if (!joined) return { ...identity, ...NO_NAME };
+      return {
+        ...identity,
+        ...formatName(joined.name, style),
+        captionRect: getCaptionRect(joined),
+        confidence: joined.confidence,
+        included: true,
+      };
+    }),
+    unmatchedNames: facelessNames.map((joined, index) => ({
+      tempId: `name-${pageIndex}-${index}`,
+      pageIndex,
+      ...formatName(joined.name, style),
+      captionRect: getCaptionRect(joined),
+      expectedFaceRect: toRect(joined.expectedFace),
+    })),
+  };
+}
+
+/** Settles every name with what the whole document shows. Returns one entry per page. */
+export function resolveNames(analyses: PageAnalysis[]): PageNames[] {
+  const pages = pairDocument(analyses).map(joinPageNames);
+  const style = detectNameStyle(
+    pages.flatMap(({ namesByFace }) => [...namesByFace.values()].map(({ name }) => name)),
+  );
+  return pages.map((page) => formatPageNames(page, style));
+}

@@ -1,0 +1,37 @@
+import { touchesCutEdge } from './cutEdges';
+import type { RecognizedWord } from '../../services/TextService';
+import { getArea, getOverlapRatio, toPageBox } from '../boxes';
+import type { Box, PageScan, Word } from '../pageScan';
+import { getMean } from '../statistics';
+
+/** Two words that overlap by this share of the smaller one are readings of the same print. */
+const MIN_DUPLICATE_OVERLAP = 0.4;
+/** In word heights. A word this close to the edge of a region may be cut by it. */
+const CUT_MARGIN = 0.3;
+/** A later reading is from a sharper render, so it wins unless it is this much less confident. */
+const CONFIDENCE_ALLOWANCE = 0.1;
+
+function isSamePrint(first: Word, second: Word): boolean {
+  return getOverlapRatio(first, second) >= MIN_DUPLICATE_OVERLAP;
+}
+
+/** Adds the words read from a render of `region`. Of two readings, the more confident one stays. */
+export function mergeWords(scan: PageScan, region: Box, words: RecognizedWord[]): PageScan {
+  const knownWords = scan.words.filter((word) => getOverlapRatio(word, region) > 0);
+  const addedWords = words
+    .map((word) => ({ ...word, ...toPageBox(word, region), text: word.text.trim() }))
+    .filter((word) => word.text !== '' && getArea(word) > 0)
+    .filter((word) => !touchesCutEdge(word, region, scan.pageSize, CUT_MARGIN * word.h))
+    .filter((word) => {
+      const rivals = knownWords.filter((known) => isSamePrint(known, word));
+      const rivalConfidence = getMean(rivals.map((rival) => rival.confidence));
+      return word.confidence + CONFIDENCE_ALLOWANCE >= rivalConfidence;
+    });
+  const replacedWords = new Set(
+    knownWords.filter((known) => addedWords.some((word) => isSamePrint(known, word))),
+  );
+  return {
+    ...scan,
+    words: [...scan.words.filter((word) => !replacedWords.has(word)), ...addedWords],
+  };
+}

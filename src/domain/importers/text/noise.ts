@@ -1,0 +1,50 @@
+import type { TextLine } from './textLine';
+import { containsCenter, padBox } from '../boxes';
+import type { Box, Word } from '../pageScan';
+import { getMean } from '../statistics';
+
+/** Recognizers see short words in the texture of photos, and are seldom confident of them. */
+const MAX_NOISE_LENGTH = 2;
+const MIN_SHORT_WORD_CONFIDENCE = 0.25;
+/** A line that nothing confirms needs a word this long, or this confidence and fewer letters. */
+const MIN_CONVINCING_WORD_LENGTH = 5;
+const MIN_CONVINCING_CONFIDENCE = 0.8;
+const MIN_LINE_LENGTH = 3;
+/** Share of a face box on each side that a caption may overlap, since detectors add a margin. */
+const FACE_MARGIN = 0.15;
+
+const IDEOGRAPHIC_WORD = /[\u2e80-\ud7af]{2}/;
+
+function countAlphanumerics(text: string): number {
+  return text.replace(/[^\p{L}\p{N}]/gu, '').length;
+}
+
+/** Removes words on faces, and short words that the recognizer doubts. */
+export function removeNoiseWords(words: Word[], faces: Box[]): Word[] {
+  const faceCores = faces.map((face) => padBox(face, -FACE_MARGIN * face.w, -FACE_MARGIN * face.h));
+  return words.filter(
+    (word) =>
+      (word.confidence >= MIN_SHORT_WORD_CONFIDENCE ||
+        countAlphanumerics(word.text) > MAX_NOISE_LENGTH) &&
+      !faceCores.some((core) => containsCenter(core, word)),
+  );
+}
+
+/** Removes symbols from both ends of a line: bullets, icons, and edges of photos and tables. */
+export function trimSymbols(words: Word[]): Word[] {
+  const hasText = words.map((word) => countAlphanumerics(word.text) > 0);
+  return words.slice(hasText.indexOf(true), hasText.lastIndexOf(true) + 1);
+}
+
+/** Returns whether `line` is print, as opposed to texture that was read as text. */
+export function isPrintedLine({ text, spelling, wordConfidences }: TextLine): boolean {
+  if (IDEOGRAPHIC_WORD.test(text)) return true;
+  const length = countAlphanumerics(text);
+  if (length < MIN_LINE_LENGTH) return false;
+  if (spelling === 'confirmed') return true;
+
+  const wordLengths = text.split(' ').map(countAlphanumerics);
+  const hasLongWord = Math.max(...wordLengths) >= MIN_CONVINCING_WORD_LENGTH;
+  const isNameShaped = /\p{Lu}\p{Ll}+,? \p{Lu}\p{Ll}{2}|\p{Lu}\p{Ll}{2},? \p{Lu}\p{Ll}/u.test(text);
+  return hasLongWord || isNameShaped || getMean(wordConfidences) >= MIN_CONVINCING_CONFIDENCE;
+}

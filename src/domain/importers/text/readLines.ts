@@ -1,0 +1,18 @@
+import { correctSpelling } from './correctSpelling';
+import { createLine, groupWords } from './groupWords';
+import { isPrintedLine, removeNoiseWords, trimSymbols } from './noise';
+import { splitNeighbors } from './splitNeighbors';
+import type { TextLine } from './textLine';
+import type { PageScan } from '../pageScan';
+
+/** Returns the page's printed lines from top to bottom, with their spelling corrected. */
+export function readLines({ words, faces, embeddedText }: PageScan): TextLine[] {
+  const lines = groupWords(removeNoiseWords(words, faces))
+    .flatMap((chain) => splitNeighbors(chain, faces))
+    .map(trimSymbols)
+    .filter((lineWords) => lineWords.length > 0)
+    .map(createLine);
+  return correctSpelling(lines, embeddedText)
+    .filter(isPrintedLine)
+    .sort((first, second) => first.box.y - second.box.y);
+}

@@ -1,0 +1,49 @@
+import { MAX_PDF_BYTES, MAX_PDF_PAGE_COUNT } from '@/constants/limits';
+import { ImportError } from '@/domain/errors';
+import type { DeviceStorage } from '@/domain/services/DeviceStorage';
+
+import type { ImportSession } from './createImportSession';
+
+const PDF_SIGNATURE = '%PDF-';
+/** PDF readers accept the signature anywhere in this many leading bytes. */
+const HEADER_BYTE_COUNT = 1024;
+/** Room for the renders that exist at one time and the portraits of a few pages. */
+const MIN_FREE_BYTES = 50_000_000;
+
+/** Rejects with `low_storage` if the import has no room to continue. */
+export async function assertFreeSpace(storage: DeviceStorage): Promise<void> {
+  const freeBytes = await storage.getFreeSpace().catch(() => null);
+  if (freeBytes !== null && freeBytes < MIN_FREE_BYTES) {
+    throw new ImportError({ code: 'low_storage' });
+  }
+}
+
+async function assertPdfFile(pdfUri: string, storage: DeviceStorage): Promise<void> {
+  const header = await storage.readFileHeader(pdfUri, HEADER_BYTE_COUNT);
+  if (!String.fromCharCode(...header).includes(PDF_SIGNATURE)) {
+    throw new ImportError({ code: 'not_pdf' });
+  }
+  const byteCount = await storage.getFileSize(pdfUri);
+  if (byteCount > MAX_PDF_BYTES) throw new ImportError({ code: 'too_large', byteCount });
+}
+
+/** Returns the page count, or rejects with an `ImportError` before any page is rendered. */
+export async function validatePdf(
+  pdfUri: string,
+  storage: DeviceStorage,
+  session: ImportSession,
+): Promise<number> {
+  try {
+    await assertPdfFile(pdfUri, storage);
+    const pageCount = await session.getPageCount();
+    if (pageCount === 0) throw new ImportError({ code: 'unreadable' });
+    if (pageCount > MAX_PDF_PAGE_COUNT) {
+      throw new ImportError({ code: 'too_many_pages', pageCount });
+    }
+    await assertFreeSpace(storage);
+    return pageCount;
+  } catch (error) {
+    if (error instanceof ImportError) throw error;
+    throw new ImportError({ code: 'unreadable' }, { cause: error });
+  }
+}
