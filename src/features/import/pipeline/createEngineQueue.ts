@@ -1,7 +1,6 @@
 import pLimit from 'p-limit';
 
-import type { SystemServices } from '@/domain/services/SystemServices';
-
+import type { ImportServices } from './importTypes';
 import { rejectOnAbort } from './rejectOnAbort';
 
 export type EngineCall<Result> = {
@@ -17,7 +16,10 @@ export type EngineQueue = <Result>(call: EngineCall<Result>) => Promise<Result>;
  * Runs the calls to one engine in turn, so that waiting for the engine never counts against a
  * call's timeout. A call that fails after the app has moved to the background is repeated.
  */
-export function createEngineQueue(system: SystemServices, signal: AbortSignal): EngineQueue {
+export function createEngineQueue(
+  system: ImportServices['system'],
+  signal: AbortSignal,
+): EngineQueue {
   const enqueue = pLimit(1);
   let restartTimer: (() => void) | null = null;
   let abandonedCallCount = 0;

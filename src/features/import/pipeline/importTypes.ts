@@ -3,14 +3,17 @@ import type { Services } from '@/domain/services/Services';
 
 export type ImportServices = Pick<
   Services,
-  | 'pageRenderer'
-  | 'faceService'
-  | 'textService'
-  | 'imageEditor'
-  | 'storage'
-  | 'system'
-  | 'pageTimeoutMs'
->;
+  'pageRenderer' | 'faceService' | 'textService' | 'imageEditor' | 'pageTimeoutMs'
+> & {
+  storage: Pick<
+    Services['storage'],
+    'getFileSize' | 'readFileHeader' | 'getFreeSpace' | 'deleteCacheFile'
+  >;
+  system: Pick<
+    Services['system'],
+    'acquireWakeLock' | 'getBackgroundCount' | 'waitUntilForeground'
+  >;
+};
 
 export type ImportOptions = {
   signal: AbortSignal;

@@ -1,8 +1,8 @@
 import { MAX_PDF_BYTES, MAX_PDF_PAGE_COUNT } from '@/constants/limits';
 import { ImportError } from '@/domain/errors';
-import type { DeviceStorage } from '@/domain/services/DeviceStorage';
 
 import type { ImportSession } from './createImportSession';
+import type { ImportServices } from './importTypes';
 
 const PDF_SIGNATURE = '%PDF-';
 /** PDF readers accept the signature anywhere in this many leading bytes. */
@@ -11,14 +11,14 @@ const HEADER_BYTE_COUNT = 1024;
 const MIN_FREE_BYTES = 50_000_000;
 
 /** Rejects with `low_storage` if the import has no room to continue. */
-export async function assertFreeSpace(storage: DeviceStorage): Promise<void> {
+export async function assertFreeSpace(storage: ImportServices['storage']): Promise<void> {
   const freeBytes = await storage.getFreeSpace().catch(() => null);
   if (freeBytes !== null && freeBytes < MIN_FREE_BYTES) {
     throw new ImportError({ code: 'low_storage' });
   }
 }
 
-async function assertPdfFile(pdfUri: string, storage: DeviceStorage): Promise<void> {
+async function assertPdfFile(pdfUri: string, storage: ImportServices['storage']): Promise<void> {
   const header = await storage.readFileHeader(pdfUri, HEADER_BYTE_COUNT);
   if (!String.fromCharCode(...header).includes(PDF_SIGNATURE)) {
     throw new ImportError({ code: 'not_pdf' });
@@ -30,7 +30,7 @@ async function assertPdfFile(pdfUri: string, storage: DeviceStorage): Promise<vo
 /** Returns the page count, or rejects with an `ImportError` before any page is rendered. */
 export async function validatePdf(
   pdfUri: string,
-  storage: DeviceStorage,
+  storage: ImportServices['storage'],
   session: ImportSession,
 ): Promise<number> {
   try {
