@@ -9,6 +9,7 @@ export const common = {
   done: 'Done',
   save: 'Save',
   ok: 'OK',
+  delete: 'Delete',
   tryAgain: 'Try again',
   moreActions: 'More actions',
   dismissSheet: 'Dismiss',

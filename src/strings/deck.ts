@@ -1,6 +1,7 @@
 export const deck = {
   study: 'Study',
   addPerson: 'Add person',
+  addFromPdf: 'Add from PDF',
   checkEveryone: 'Check everyone',
   checkEveryoneDetail: 'Each person in play, once',
   updateFromPdf: 'Update from PDF',
@@ -25,7 +26,6 @@ export const deck = {
   empty: {
     title: 'No one here yet',
     message: 'Add people one at a time with the camera or your photos, or bring in a PDF.',
-    importPdf: 'Add from PDF',
   },
   missing: {
     title: 'This deck is gone',

@@ -6,6 +6,7 @@ export const decks = {
   newDeck: 'New empty deck',
   addSample: 'Add sample deck',
   sampleName: 'Sample deck',
+  addingSample: 'Adding the sample deck',
   sampleFailedTitle: 'Sample deck not added',
   welcomeTitle: 'Know everyone by name',
   welcomeMessage:
@@ -24,6 +25,7 @@ export const decks = {
   nameLabel: 'Deck name',
   namePlaceholder: 'A class, a team, an event',
   nameRequired: 'Give the deck a name.',
+  newDeckTitle: 'New deck',
   create: 'Create deck',
   rename: 'Rename',
   renameTitle: 'Rename deck',

@@ -8,6 +8,7 @@ function formatMegabytes(byteCount: number): string {
 
 export const importing = {
   title: 'Importing',
+  previewLabel: 'The page that is being read',
   opening: 'Opening the PDF',
   formatFacesFound: (faceCount: number) => `${formatCount(faceCount, 'face')} found`,
   formatPage: (pageNumber: number, pageCount: number) => `Page ${pageNumber} of ${pageCount}`,

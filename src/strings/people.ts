@@ -23,7 +23,6 @@ export const people = {
   delete: 'Delete person',
   formatDeleteTitle: (name: string) => `Delete ${name}?`,
   deleteMessage: 'This deletes their photo and your progress with them. It can’t be undone.',
-  deleteConfirm: 'Delete',
   cameraDenied: {
     title: 'Camera access is off',
     message: 'Allow the camera in Settings to take a photo, or pick one you already have.',

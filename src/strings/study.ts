@@ -15,7 +15,7 @@ export const study = {
   knewIt: 'Knew it',
   blanked: 'Blanked',
   addFace: 'Add Face',
-  addFaceReady: 'Ready? Add Face',
+  addFaceHint: 'You’re ready for a new face',
   empty: {
     title: 'Add people to study',
     message: 'This deck has no one in it, or everyone is excluded.',
@@ -32,10 +32,9 @@ export const study = {
   },
   summary: {
     title: 'Nice work',
-    cards: 'cards',
+    formatCardsLabel: (count: number) => (count === 1 ? 'card' : 'cards'),
     right: 'right',
     known: 'known',
     missed: 'Worth another look',
-    noMisses: 'You didn’t miss a single name.',
   },
 };
