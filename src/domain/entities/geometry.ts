@@ -29,3 +29,15 @@ export function fitSize(size: Size, bounds: Size): Size {
   const scale = Math.min(bounds.width / size.width, bounds.height / size.height);
   return { width: size.width * scale, height: size.height * scale };
 }
+
+/** Converts a `rect` that is normalized to a page to one that is normalized to its `region`. */
+export function mapToRegion(rect: Rect, region: Rect): Rect {
+  const offsetRect = { ...rect, x: rect.x - region.x, y: rect.y - region.y };
+  return normalizeRect(offsetRect, { width: region.w, height: region.h });
+}
+
+/** The inverse of `mapToRegion`. */
+export function mapFromRegion(rect: Rect, region: Rect): Rect {
+  const { x, y, w, h } = denormalizeRect(rect, { width: region.w, height: region.h });
+  return { x: region.x + x, y: region.y + y, w, h };
+}

@@ -7,7 +7,7 @@ export type PhotoDraft = {
   /** The path of the original if the deck already stores it, or null for a cache file. */
   storedOriginalPath: string | null;
   crop: Rect | null;
-  /** A cache file that shows `crop`, or null if the save must create one. */
+  /** A small image that shows `crop`, or null if the save must create one. */
   thumbnailUri: string | null;
 };
 

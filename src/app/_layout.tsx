@@ -1,0 +1,7 @@
+import '../../global.css';
+
+export { RootLayout as default } from '@/features/shell/components/RootLayout';
+export { CrashScreen as ErrorBoundary } from '@/features/shell/screens/CrashScreen';
+
+/** A link into a deck opens above the tabs, so that Back has somewhere to go. */
+export const unstable_settings = { anchor: '(tabs)' };

@@ -1,0 +1,117 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { ActionButton } from '@/components/common/ActionButton';
+import { ButtonRow } from '@/components/common/ButtonRow';
+import { OptionRow } from '@/components/common/OptionRow';
+import { RoundButton } from '@/components/common/RoundButton';
+import { ScreenFooter } from '@/components/common/ScreenFooter';
+import { ScreenFrame } from '@/components/common/ScreenFrame';
+import { StatusMessage } from '@/components/common/StatusMessage';
+import { TopBar } from '@/components/common/TopBar';
+import { getAddPersonHref, getStudyHref } from '@/constants/hrefs';
+import type { DeckRecord } from '@/domain/entities/deck';
+import { useStartImport } from '@/features/import/hooks/useStartImport';
+import { DeckLoader } from '@/features/storage/components/DeckLoader';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
+import { strings } from '@/strings';
+import { useIsLargeText } from '@/theme/useIsLargeText';
+
+import { DeckMenuSheet } from '../components/DeckMenuSheet';
+import { MasteryCard } from '../components/MasteryCard';
+import { PeopleList } from '../components/PeopleList';
+
+export function DeckScreen(): ReactElement {
+  const { deckId } = useLocalSearchParams<{ deckId: string }>();
+  return <DeckLoader deckId={deckId}>{(record) => <DeckContent record={record} />}</DeckLoader>;
+}
+
+function DeckContent({ record }: { record: DeckRecord }): ReactElement {
+  const { deck, people } = record;
+  const isLargeText = useIsLargeText();
+  const closeScreen = useCloseScreen();
+  const startImport = useStartImport();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+
+  const addPersonButton = (
+    <ActionButton
+      variant={people.length === 0 ? 'filled' : 'outlined'}
+      icon="addPerson"
+      label={strings.deck.addPerson}
+      onPress={() => router.navigate(getAddPersonHref(deck.id))}
+    />
+  );
+  const studyButton = (
+    <ActionButton
+      variant={people.length === 0 ? 'outlined' : 'filled'}
+      icon="study"
+      label={strings.deck.study}
+      onPress={() => router.navigate(getStudyHref(deck.id))}
+    />
+  );
+
+  return (
+    <ScreenFrame>
+      <TopBar
+        title={deck.name}
+        subtitle={strings.common.formatPeople(people.length)}
+        trailing={
+          <RoundButton
+            icon="menu"
+            label={strings.common.moreActions}
+            onPress={() => setIsMenuOpen(true)}
+          />
+        }
+      />
+      {people.length === 0 ? (
+        <StatusMessage icon="people" {...strings.deck.empty}>
+          {isLargeText && addPersonButton}
+          <ActionButton
+            variant="link"
+            icon="importPdf"
+            label={strings.deck.addFromPdf}
+            onPress={() => startImport(deck.id)}
+          />
+        </StatusMessage>
+      ) : (
+        <PeopleList people={people}>
+          <MasteryCard record={record} />
+          {isLargeText && <View>{addPersonButton}</View>}
+        </PeopleList>
+      )}
+      <ScreenFooter>
+        {isLargeText ? (
+          studyButton
+        ) : (
+          <ButtonRow>
+            {addPersonButton}
+            {studyButton}
+          </ButtonRow>
+        )}
+      </ScreenFooter>
+      {isMenuOpen && (
+        <DeckMenuSheet record={record} onClose={() => setIsMenuOpen(false)} onDeleted={closeScreen}>
+          <OptionRow
+            icon="checkEveryone"
+            title={strings.deck.checkEveryone}
+            detail={strings.deck.checkEveryoneDetail}
+            onPress={() => {
+              setIsMenuOpen(false);
+              router.navigate(getStudyHref(deck.id, 'check'));
+            }}
+          />
+          <OptionRow
+            icon="update"
+            title={strings.deck.updateFromPdf}
+            detail={strings.deck.updateFromPdfDetail}
+            onPress={() => {
+              setIsMenuOpen(false);
+              startImport(deck.id);
+            }}
+          />
+        </DeckMenuSheet>
+      )}
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,69 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { findPerson } from '@/domain/decks/records';
+import { clampNumber } from '@/domain/entities/geometry';
+import type { StudyCard } from '@/domain/schedulers/selectNextCard';
+import { predictNextCard, type StudySession } from '@/domain/schedulers/studySession';
+import { SCREEN_PADDING } from '@/theme/tokens';
+import { useIsLargeText } from '@/theme/useIsLargeText';
+
+import { StudyFlashcard } from './StudyFlashcard';
+import { StudyPortrait } from './StudyPortrait';
+import type { StudyActions } from '../hooks/useStudySession';
+
+/** The card's padding and border on both sides, and the space above and below the card. */
+const CARD_INSET = 22;
+const STAGE_MARGIN = 28;
+const CAPTION_HEIGHT = 124;
+const MIN_PORTRAIT_SIDE = 120;
+const MAX_PORTRAIT_SIDE = 440;
+
+type CardStageProps = { session: StudySession; card: StudyCard; actions: StudyActions };
+
+/** Sizes the card to the free space. A card with a very long name scrolls instead of cutting it. */
+export function CardStage({ session, card, actions }: CardStageProps): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
+  const [stageHeight, setStageHeight] = useState(height);
+  const cardWidth = Math.min(width - 2 * SCREEN_PADDING, MAX_PORTRAIT_SIDE + CARD_INSET);
+  const portraitSide = clampNumber(
+    stageHeight - STAGE_MARGIN - CARD_INSET - CAPTION_HEIGHT,
+    MIN_PORTRAIT_SIDE,
+    cardWidth - CARD_INSET,
+  );
+
+  const person = findPerson(session.record, card.personId);
+  const nextPerson = useMemo(() => {
+    const nextCard = predictNextCard(session);
+    return nextCard && findPerson(session.record, nextCard.personId);
+  }, [session]);
+
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      onLayout={({ nativeEvent }) => setStageHeight(nativeEvent.layout.height)}
+      contentContainerClassName={`grow items-center justify-center ${isLargeText ? 'pb-3' : 'pb-5 pt-2'}`}
+    >
+      <View style={{ width: cardWidth }}>
+        <View className="absolute -bottom-3 left-4 right-4 top-8 rounded-sheet border border-outline bg-cardBackground" />
+        {/* Invisible, and the same size as the card's portrait, so that the decoded image is cached. */}
+        {nextPerson && (
+          <View aria-hidden testID="next-portrait" className="absolute opacity-0">
+            <StudyPortrait person={nextPerson} side={portraitSide} />
+          </View>
+        )}
+        {person && (
+          <StudyFlashcard
+            key={session.cardSequence}
+            person={person}
+            face={session.isRevealed ? 'answer' : card.kind}
+            portraitSide={portraitSide}
+            captionHeight={isLargeText ? 0 : CAPTION_HEIGHT}
+            actions={actions}
+          />
+        )}
+      </View>
+    </ScrollView>
+  );
+}
