@@ -1,3 +1,4 @@
+import { adjustNameScores } from './names/adjustNameScores';
 import { type CaptionLine, createCaptionLines } from './names/captionLines';
 import type { PageScan } from './pageScan';
 import {
@@ -19,6 +20,7 @@ export type PageAnalysis = {
 
 export function analyzePage(scan: PageScan): PageAnalysis {
   const lines = createCaptionLines(readLines(scan));
+  adjustNameScores(lines);
   const captionTable = createCaptionTable(scan.faces, lines);
   return { scan, lines, captionTable, pairings: pairFaces(captionTable, null) };
 }

@@ -1,13 +1,17 @@
 import type { JoinedName } from './names/joinWrappedName';
 import type { Word } from './pageScan';
+import { getMedian } from './statistics';
 import type { TextLine } from './text/textLine';
 
 /** A name without doubts, and the factor for each doubt. One doubt brings the review badge. */
 const FULL_CONFIDENCE = 0.95;
 const DOUBT_FACTOR = 0.55;
 
-/** The least confidence of a well-read word. */
-const MIN_WORD_CONFIDENCE = 0.8;
+/** Engines differ in their scale, so a word is doubtful this far below the page's typical word. */
+const CONFIDENCE_MARGIN = 0.08;
+const MIN_WORD_CONFIDENCE = 0.6;
+/** Shorter words are often noise, and say little about the engine's scale. */
+const MIN_TYPICAL_WORD_LENGTH = 4;
 /** An engine with only a few levels also gives its middle level, 0.5, to correct words. */
 const MIN_COARSE_WORD_CONFIDENCE = 0.5;
 const COARSE_LEVELS = [0.3, 0.5, 1];
@@ -18,7 +22,10 @@ export function getMinWordConfidence(words: Word[]): number {
   const isCoarse = words.every(({ confidence }) =>
     COARSE_LEVELS.some((level) => Math.abs(confidence - level) < LEVEL_TOLERANCE),
   );
-  return isCoarse ? MIN_COARSE_WORD_CONFIDENCE : MIN_WORD_CONFIDENCE;
+  if (isCoarse) return MIN_COARSE_WORD_CONFIDENCE;
+  const longWords = words.filter(({ text }) => text.length >= MIN_TYPICAL_WORD_LENGTH);
+  const typicalConfidence = getMedian(longWords.map(({ confidence }) => confidence));
+  return Math.max(MIN_WORD_CONFIDENCE, typicalConfidence - CONFIDENCE_MARGIN);
 }
 
 export function isReadingDoubtful(line: TextLine, minWordConfidence: number): boolean {
@@ -27,11 +34,18 @@ export function isReadingDoubtful(line: TextLine, minWordConfidence: number): bo
 }
 
 export function rateName(
-  { lines, isJoinDoubtful }: JoinedName,
+  { name, lines, isJoinDoubtful }: JoinedName,
   isPairingDoubtful: boolean,
   minWordConfidence: number,
 ): number {
   const hasDoubtfulLine = lines.some((line) => isReadingDoubtful(line, minWordConfidence));
-  const doubtCount = [isPairingDoubtful, isJoinDoubtful, hasDoubtfulLine].filter(Boolean).length;
+  // Without embedded text, nothing tells a one-word name from a name that was read in part.
+  const mayBePartial =
+    name.words.length + name.wordsAfterComma.length === 1 &&
+    /^\p{Lu}/u.test(name.words[0]?.text ?? '') &&
+    lines[0]?.spelling === 'unchecked';
+  const doubtCount = [isPairingDoubtful, isJoinDoubtful, hasDoubtfulLine || mayBePartial].filter(
+    Boolean,
+  ).length;
   return FULL_CONFIDENCE * DOUBT_FACTOR ** doubtCount;
 }

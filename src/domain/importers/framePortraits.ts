@@ -33,8 +33,10 @@ const FACE_CORE_SHARE = 0.5;
 
 /** Pixels across a default crop, for a full-width card. */
 const TARGET_CROP_PIXELS = 720;
-/** 432 pixels per inch. The photos in a PDF seldom hold more detail than that. */
-const MAX_PORTRAIT_SCALE = 6;
+/** 300 pixels per inch, to which PDF exporters reduce photos for print. */
+const PRINT_SCALE = 300 / 72;
+/** A render this small decodes quickly, so it may be sharper, for PDFs that keep larger photos. */
+const SMALL_RENDER_PIXELS = 4_000_000;
 
 /** Returns the largest part of `frame` that lies on one side of `obstacle` and keeps `core`. */
 function cutAway(frame: Box, obstacle: Box, core: Box): Box {
@@ -87,5 +89,6 @@ export function framePortraits({ scan, lines }: PageAnalysis): PortraitFrame[] {
 export function planPortraitRender(frames: PortraitFrame[]): RenderRequest {
   const box = uniteBoxes(frames.map(({ original }) => original));
   const scale = TARGET_CROP_PIXELS / getMedian(frames.map(({ crop }) => crop.w));
-  return { box, scale: limitRenderScale(Math.min(scale, MAX_PORTRAIT_SCALE), box) };
+  const maxScale = Math.max(PRINT_SCALE, Math.sqrt(SMALL_RENDER_PIXELS / getArea(box)));
+  return { box, scale: limitRenderScale(Math.min(scale, maxScale), box) };
 }

@@ -2,7 +2,12 @@ import type { PageAnalysis } from './analyzePage';
 import { getPageBox, intersectBoxes, uniteBoxes } from './boxes';
 import { getMinWordConfidence, rateName } from './confidence';
 import { detectNameStyle, formatName, type NameStyle } from './names/formatName';
-import { detectWrapStyle, type JoinedName, joinWrappedName } from './names/joinWrappedName';
+import {
+  type CaptionStyle,
+  detectCaptionStyle,
+  type JoinedName,
+  joinWrappedName,
+} from './names/joinWrappedName';
 import type { Box, PageScan } from './pageScan';
 import { findFacelessNames } from './pairing/findFacelessNames';
 import { pairDocument } from './pairing/pairDocument';
@@ -27,6 +32,9 @@ type JoinedPage = {
   facelessNames: (JoinedName & { expectedFace: Box })[];
 };
 
+/** A page with fewer names takes its caption style from the document. */
+const MIN_STYLE_SAMPLE_COUNT = 6;
+
 const NO_NAME = {
   nameText: '',
   printedName: '',
@@ -35,21 +43,29 @@ const NO_NAME = {
   included: false,
 };
 
-function joinPageNames({ scan, lines, pairings }: PageAnalysis): JoinedPage {
-  const wrapStyle = detectWrapStyle(pairings.map(({ line }) => line));
+function joinPageNames(
+  { scan, lines, pairings }: PageAnalysis,
+  documentStyle: CaptionStyle,
+): JoinedPage {
+  const captionStyle =
+    pairings.length < MIN_STYLE_SAMPLE_COUNT
+      ? documentStyle
+      : detectCaptionStyle(pairings.map(({ line }) => line));
   const minWordConfidence = getMinWordConfidence(scan.words);
   return {
     scan,
     namesByFace: new Map(
       pairings.map(({ face, line, isDoubtful }) => {
-        const joined = joinWrappedName(line, wrapStyle);
+        const joined = joinWrappedName(line, captionStyle);
         return [face, { ...joined, confidence: rateName(joined, isDoubtful, minWordConfidence) }];
       }),
     ),
-    facelessNames: findFacelessNames(scan, lines, pairings).map(({ line, expectedFace }) => ({
-      ...joinWrappedName(line, wrapStyle),
-      expectedFace,
-    })),
+    facelessNames: findFacelessNames(scan, lines, pairings)
+      .filter(({ isInGrid }) => isInGrid)
+      .map(({ line, expectedFace }) => ({
+        ...joinWrappedName(line, captionStyle),
+        expectedFace,
+      })),
   };
 }
 
@@ -88,7 +104,11 @@ function formatPageNames(
 
 /** Settles every name with what the whole document shows. Returns one entry per page. */
 export function resolveNames(analyses: PageAnalysis[]): PageNames[] {
-  const pages = pairDocument(analyses).map(joinPageNames);
+  const pairedPages = pairDocument(analyses);
+  const captionStyle = detectCaptionStyle(
+    pairedPages.flatMap(({ pairings }) => pairings.map(({ line }) => line)),
+  );
+  const pages = pairedPages.map((page) => joinPageNames(page, captionStyle));
   const style = detectNameStyle(
     pages.flatMap(({ namesByFace }) => [...namesByFace.values()].map(({ name }) => name)),
   );

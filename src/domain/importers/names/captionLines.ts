@@ -1,7 +1,6 @@
 import { type ParsedName, parseName } from './parseName';
 import { getCenterY, getGapX, getMisalignmentX } from '../boxes';
-import { groupItems } from '../statistics';
-import { getWordKey } from '../text/embeddedText';
+
 import { getSizeRatio } from '../text/fontSize';
 import type { TextLine } from '../text/textLine';
 
@@ -10,6 +9,8 @@ export type CaptionLine = TextLine & {
   name: ParsedName;
   /** `name.score`, adjusted by what the rest of the page says about the line. */
   nameScore: number;
+  /** Whether another line of the page has the same text. */
+  isRepeated: boolean;
   /** Whether the line is inside a paragraph, where a name is that of somebody else. */
   continuesParagraph: boolean;
   previous: CaptionLine | null;
@@ -20,17 +21,12 @@ export type CaptionLine = TextLine & {
 const MAX_LINE_PITCH = 2.1;
 const MIN_LINE_PITCH = 0.5;
 const MAX_MISALIGNMENT = 1.2;
-/** A line with this many lower-case words is part of a sentence. */
+/** A line with this many words, or this many in lower case, is part of a sentence. */
+const MIN_LONG_LINE_WORD_COUNT = 9;
 const MIN_SENTENCE_WORD_COUNT = 3;
 /** In ems. Lines of one paragraph are this close and this similar in size. */
 const MAX_PARAGRAPH_PITCH = 1.75;
 const MAX_PARAGRAPH_SIZE_RATIO = 1.18;
-
-/** Roles and employers repeat on a page, and names seldom do. By the number of occurrences. */
-const REPETITION_FACTORS = [1, 1, 0.7, 0.4];
-const MIN_REPETITION_FACTOR = 0.3;
-/** Text that the embedded text lacks is usually part of a photo or logo. */
-const ABSENT_TEXT_FACTOR = 0.7;
 
 /** Returns the distance between the lines' centers in ems. */
 export function getPitch(upper: TextLine, lower: TextLine): number {
@@ -54,7 +50,8 @@ function findLineBelow(
   return null;
 }
 
-function isSentence({ text }: TextLine): boolean {
+export function isSentence({ text }: TextLine): boolean {
+  if (text.split(' ').length >= MIN_LONG_LINE_WORD_COUNT) return true;
   return (text.match(/(?:^| )\p{Ll}{2,}(?= |[,.]|$)/gu) ?? []).length >= MIN_SENTENCE_WORD_COUNT;
 }
 
@@ -67,19 +64,20 @@ function continuesParagraph(upper: CaptionLine, lower: CaptionLine): boolean {
   );
 }
 
-function discountRepeatedLines(lines: CaptionLine[]): void {
-  for (const group of groupItems(lines, ({ text }) => getWordKey(text)).values()) {
-    const factor = REPETITION_FACTORS[group.length] ?? MIN_REPETITION_FACTOR;
-    for (const line of group) line.nameScore *= factor;
-  }
-}
-
-/** Links lines into stacks and scores each as a name. `textLines` is ordered from top to bottom. */
+/** Links lines into stacks and parses each as a name. `textLines` is ordered from top to bottom. */
 export function createCaptionLines(textLines: TextLine[]): CaptionLine[] {
   const lines = textLines.map((line): CaptionLine => {
     const name = parseName(line.text);
-    const nameScore = name.score * (line.spelling === 'absent' ? ABSENT_TEXT_FACTOR : 1);
-    return { ...line, name, nameScore, continuesParagraph: false, previous: null, next: null };
+
+    return {
+      ...line,
+      name,
+      nameScore: name.score,
+      isRepeated: false,
+      continuesParagraph: false,
+      previous: null,
+      next: null,
+    };
   });
 
   lines.forEach((upper, index) => {
@@ -89,7 +87,7 @@ export function createCaptionLines(textLines: TextLine[]): CaptionLine[] {
     lower.previous = upper;
     lower.continuesParagraph = continuesParagraph(upper, lower);
   });
-  discountRepeatedLines(lines);
+
   return lines;
 }
 

@@ -44,29 +44,36 @@ function isNickname(text: string): boolean {
 function classifyWord(
   text: string,
   key: string,
-  index: number,
+  previousKind: WordKind | undefined,
   isAmongCapitals: boolean,
 ): WordKind {
   const enclosedText = ENCLOSED_PATTERN.exec(text)?.[1];
   if (enclosedText) return isNickname(enclosedText) ? 'nickname' : 'other';
   if (!LETTERS_PATTERN.test(text)) return 'other';
-  if (index > 0 && isDegree(text, key, isAmongCapitals)) return 'degree';
+  if (previousKind && isDegree(text, key, isAmongCapitals)) return 'degree';
   if (INITIALS_PATTERN.test(text)) return 'initial';
   if (SUFFIXES.has(key)) return 'suffix';
   if (/^\p{Ll}/u.test(text) && !PREFIXED_NAME_PATTERN.test(text)) {
     return PARTICLES.has(key) ? 'particle' : 'lowercase';
   }
   const partKeys = text.includes('-') ? text.split('-').map(getWordKey) : [key];
-  if (partKeys.every((partKey) => HONORIFICS.has(partKey))) return 'honorific';
+  const canBeHonorific = previousKind !== 'name' || text.endsWith('.');
+  if (canBeHonorific && partKeys.every((partKey) => HONORIFICS.has(partKey))) return 'honorific';
   if (partKeys.some((partKey) => COMMON_WORDS.has(partKey))) return 'common';
-  return index === 0 && isDegree(text, key, true) ? 'degree' : 'name';
+  return !previousKind && isDegree(text, key, true) ? 'degree' : 'name';
 }
 
 /** Splits text into words, keeping a bracketed phrase as one, and says what each can be. */
 export function splitWords(text: string): NameWord[] {
   const isAmongCapitals = text === text.toUpperCase();
-  return (text.match(WORD_PATTERN) ?? []).map((word, index) => {
+  const words: NameWord[] = [];
+  for (const word of text.match(WORD_PATTERN) ?? []) {
     const key = getWordKey(word);
-    return { text: word, key, kind: classifyWord(word, key, index, isAmongCapitals) };
-  });
+    words.push({
+      text: word,
+      key,
+      kind: classifyWord(word, key, words.at(-1)?.kind, isAmongCapitals),
+    });
+  }
+  return words;
 }

@@ -8,6 +8,8 @@ export type PhraseName = {
   score: number;
   /** Whether the name is the phrase's last words. */
   endsPhrase: boolean;
+  /** Whether brackets end the name or directly follow it. */
+  hasFinalBrackets: boolean;
 };
 
 /** By the number of words, not counting particles, suffixes and nicknames. */
@@ -24,8 +26,10 @@ const COMMON_ENDING_FACTOR = 0.55;
 const LOWERCASE_NAME_SCORE = 0.3;
 const MAX_LOWERCASE_WORD_COUNT = 3;
 
+/** A period after fewer letters marks an abbreviation, as in "St.". */
+const FINAL_PERIOD = /(\p{L}{4})\.$/u;
 const NAME_KINDS: WordKind[] = ['name', 'initial', 'particle', 'suffix', 'nickname'];
-const NO_NAME: PhraseName = { words: [], score: 0, endsPhrase: false };
+const NO_NAME: PhraseName = { words: [], score: 0, endsPhrase: false, hasFinalBrackets: false };
 
 export function isCapitals(text: string): boolean {
   return text === text.toUpperCase() && /\p{Lu}.*\p{Lu}/u.test(text);
@@ -42,21 +46,36 @@ export function countNameWords(words: NameWord[]): number {
   return Math.max(countedWords.length, minCount);
 }
 
-/** Returns the words from `start` that can be part of one name. */
+/** Returns how many of `words`, which can all be name words, come before the end of the name. */
+function findNameLength(words: NameWord[], startsSentence: boolean): number {
+  const periodIndex = words.findIndex(
+    ({ text, kind }) => kind === 'name' && FINAL_PERIOD.test(text),
+  );
+  if (periodIndex > 0) return periodIndex + 1;
+
+  // "ADA OKAFOR (Hamlet) Broadway credits include": the name ends with its capitals.
+  const capitalsLength = words.findIndex(
+    ({ text, kind }) => kind !== 'initial' && !isCapitals(text),
+  );
+  const bracketIndex = words.findIndex(({ text }) => text.startsWith('('));
+  const nextText = words[capitalsLength + 1]?.text ?? '';
+  const endsAtBracket = capitalsLength === bracketIndex && !isCapitals(nextText);
+  if (capitalsLength > 1 && (startsSentence || (endsAtBracket && nextText !== '')))
+    return capitalsLength;
+  return startsSentence && bracketIndex > 1 ? bracketIndex : words.length;
+}
+
+/** Returns the words from `start` that are one name. */
 function takeNameWords(words: NameWord[], start: number): NameWord[] {
   const length = words.slice(start).findIndex(({ kind }) => !NAME_KINDS.includes(kind));
-  const nameWords = words.slice(start, length < 0 ? undefined : start + length);
-  if (length < 0) return nameWords;
-
-  // In a sentence, a name in capitals ends with the capitals, and none ends with a particle.
-  const capitalsLength = nameWords.findIndex(
-    ({ text, kind }) => kind === 'name' && !isCapitals(text),
+  const runWords = words.slice(start, length < 0 ? undefined : start + length);
+  const startsSentence = length >= 0 && words[start + length]?.kind === 'lowercase';
+  const nameWords = runWords.slice(0, findNameLength(runWords, startsSentence));
+  // At the end of a line, a particle leads to the next line. Elsewhere it is an ordinary word.
+  while (length >= 0 && nameWords.at(-1)?.kind === 'particle') nameWords.pop();
+  return nameWords.map((word) =>
+    word.kind === 'name' ? { ...word, text: word.text.replace(FINAL_PERIOD, '$1') } : word,
   );
-  if (capitalsLength > 1 && words[start + length]?.kind === 'lowercase') {
-    return nameWords.slice(0, capitalsLength);
-  }
-  while (nameWords.at(-1)?.kind === 'particle') nameWords.pop();
-  return nameWords;
 }
 
 function getContextFactor(before: NameWord[], name: NameWord[], after: NameWord[]): number {
@@ -88,7 +107,7 @@ function readAsUnlikelyName(words: NameWord[]): PhraseName {
   const isLowercaseName =
     words.length > 1 && words.every(({ kind }) => kind === 'lowercase' || kind === 'particle');
   const score = isLowercaseName ? LOWERCASE_NAME_SCORE : UNLIKELY_NAME_SCORE;
-  return { words, score, endsPhrase: true };
+  return { words, score, endsPhrase: true, hasFinalBrackets: false };
 }
 
 export function findNameInPhrase(phrase: string): PhraseName {
@@ -109,5 +128,6 @@ export function findNameInPhrase(phrase: string): PhraseName {
     words: words.slice(isFormalName ? start - 1 : start, end),
     score,
     endsPhrase: end === words.length,
+    hasFinalBrackets: words.slice(end - 1, end + 1).some(({ text }) => text.startsWith('(')),
   };
 }

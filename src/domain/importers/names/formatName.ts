@@ -28,8 +28,7 @@ const MIN_REMARK_COUNT = 2;
 
 const joinWords = (words: NameWord[]): string => words.map(({ text }) => text).join(' ');
 const hasComma = (name: ParsedName): boolean => name.wordsAfterComma.length > 0;
-const endsWithBrackets = ({ words }: ParsedName): boolean =>
-  Boolean(words.at(-1)?.text.endsWith(')'));
+const hasFinalBrackets = (name: ParsedName): boolean => name.hasFinalBrackets;
 
 /** Returns how many leading words are in capitals, or 0 if no normal word follows them. */
 function countLeadingCapitals(words: NameWord[]): number {
@@ -54,8 +53,8 @@ export function detectNameStyle(names: ParsedName[]): NameStyle {
     isFamilyNameFirst:
       getShare(fullNames, ({ words }) => countLeadingCapitals(words) > 0) >= MIN_STYLE_SHARE,
     hasFinalRemarks:
-      names.filter(endsWithBrackets).length >= MIN_REMARK_COUNT &&
-      getShare(names, endsWithBrackets) >= MIN_STYLE_SHARE,
+      names.filter(hasFinalBrackets).length >= MIN_REMARK_COUNT &&
+      getShare(names, hasFinalBrackets) >= MIN_STYLE_SHARE,
   };
 }
 
@@ -65,6 +64,13 @@ function orderForSpeech(familyWords: NameWord[], givenWords: NameWord[]): NameWo
     ...words.filter(({ kind }) => kind !== 'suffix'),
     ...words.filter(({ kind }) => kind === 'suffix'),
   ].map((word) => ({ ...word, text: word.text.replace(/,$/, '') }));
+}
+
+/** Final brackets hold a remark where that is the document's style, or if they hold an acronym. */
+function endsWithRemark(words: NameWord[], style: NameStyle): boolean {
+  const lastText = words.at(-1)?.text ?? '';
+  const isAcronym = isCapitals(lastText) && !isCapitals(joinWords(words));
+  return lastText.startsWith('(') && (style.hasFinalRemarks || isAcronym);
 }
 
 function formatWholeName(name: ParsedName, style: NameStyle): FormattedName {
@@ -78,8 +84,7 @@ function formatWholeName(name: ParsedName, style: NameStyle): FormattedName {
     };
   }
 
-  const words =
-    style.hasFinalRemarks && endsWithBrackets(name) ? name.words.slice(0, -1) : name.words;
+  const words = endsWithRemark(name.words, style) ? name.words.slice(0, -1) : name.words;
   const familyWordCount = style.isFamilyNameFirst ? countLeadingCapitals(words) : 0;
   const spokenWords =
     familyWordCount > 0

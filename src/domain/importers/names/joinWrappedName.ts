@@ -1,3 +1,4 @@
+import { isOneWordName } from './adjustNameScores';
 import { type CaptionLine, getPitch, listLinesBelow } from './captionLines';
 import { countNameWords } from './findNameInPhrase';
 import { type ParsedName, parseName } from './parseName';
@@ -7,9 +8,9 @@ import { getSizeRatio, measureWord, SPACE_WIDTH } from '../text/fontSize';
 /** A name with all the lines that it is printed on. */
 export type JoinedName = { name: ParsedName; lines: CaptionLine[]; isJoinDoubtful: boolean };
 
-/** What the captions of a page show about wrapping. */
-export type WrapStyle = {
-  /** In points. No name's first line is wider, so the column is at least this wide. */
+/** What a set of captions shows about how their names are set. */
+export type CaptionStyle = {
+  /** In points. The captions' column is at least this wide. */
   maxLineWidth: number;
   /** How many lines follow a name that is not wrapped, or null if every name may be wrapped. */
   detailLineCount: number | null;
@@ -17,6 +18,8 @@ export type WrapStyle = {
   detailSizeRatio: number | null;
   /** Whether given and family names have a line each. */
   hasOneWordPerLine: boolean;
+  /** Which phrase of a line usually holds the name: 1 for "Hamlet – Ada Okafor". */
+  phraseIndex: number;
 };
 
 const MAX_NAME_LINE_COUNT = 3;
@@ -28,7 +31,7 @@ const MIN_DISTINCT_SIZE_RATIO = 1.13;
 const MIN_CONTINUATION_SCORE = 0.28;
 /** Allows for the error of a measured width. */
 const FIT_TOLERANCE = 0.95;
-const MIN_ONE_WORD_SHARE = 0.7;
+const MIN_ONE_WORD_SHARE = 0.6;
 
 /** Weights of the evidence for a join. A positive sum joins, and a sum near zero is doubtful. */
 const EVIDENCE = {
@@ -37,6 +40,8 @@ const EVIDENCE = {
   oneWordContinuation: 1,
   nextWordFits: -3,
   extraLine: 2,
+  extraLineWithoutDetails: 3.5,
+  unknownLineCount: 1.2,
   noExtraLine: -1.5,
   sizeOfName: 2,
   sizeOfDetails: -3,
@@ -59,12 +64,14 @@ function wouldNextWordFit(line: CaptionLine, next: CaptionLine, maxLineWidth: nu
   return line.box.w + wordWidth * line.fontSize < FIT_TOLERANCE * maxLineWidth;
 }
 
-const isOneWord = (line: CaptionLine): boolean =>
-  countNameWords(line.name.words) === 1 && line.name.wordsAfterComma.length === 0;
-
 /** `firstLines` holds the first line of each name on the page. */
-export function detectWrapStyle(firstLines: CaptionLine[]): WrapStyle {
-  const maxLineWidth = Math.max(0, ...firstLines.map((line) => line.box.w));
+export function detectCaptionStyle(firstLines: CaptionLine[]): CaptionStyle {
+  const captionWidths = firstLines.map((line) =>
+    Math.max(line.box.w, ...listLinesBelow(line).map(({ box }) => box.w)),
+  );
+  // One caption may have been merged with its neighbor, so the widest counts only by its name.
+  const [, secondWidth = 0] = captionWidths.sort((first, second) => second - first);
+  const maxLineWidth = Math.max(secondWidth, ...firstLines.map((line) => line.box.w));
   const unwrappedLines = firstLines.filter((line) => {
     const next = findContinuation(line);
     return !next || wouldNextWordFit(line, next, maxLineWidth);
@@ -75,15 +82,16 @@ export function detectWrapStyle(firstLines: CaptionLine[]): WrapStyle {
   const lineCounts = unwrappedLines.map((line) => listLinesBelow(line).length);
   return {
     maxLineWidth,
+    phraseIndex: getMedian(firstLines.map(({ name }) => name.phraseIndex)),
     detailLineCount: lineCounts.length > 0 ? getMedian(lineCounts) : null,
     detailSizeRatio: sizeRatios.length > 0 ? getMedian(sizeRatios) : null,
     hasOneWordPerLine:
-      getShare(firstLines, (line) => isOneWord(line) && findContinuation(line) !== null) >=
+      getShare(firstLines, (line) => isOneWordName(line) && findContinuation(line) !== null) >=
       MIN_ONE_WORD_SHARE,
   };
 }
 
-function weighSize(sizeRatio: number, { detailSizeRatio }: WrapStyle): number {
+function weighSize(sizeRatio: number, { detailSizeRatio }: CaptionStyle): number {
   if (getSizeRatio(sizeRatio, 1) > MAX_WRAP_SIZE_RATIO) return EVIDENCE.sizeOfDetails;
   if (detailSizeRatio === null || getSizeRatio(detailSizeRatio, 1) < MIN_DISTINCT_SIZE_RATIO)
     return 0;
@@ -91,33 +99,39 @@ function weighSize(sizeRatio: number, { detailSizeRatio }: WrapStyle): number {
   return isNearerToName ? EVIDENCE.sizeOfName : EVIDENCE.sizeOfDetails;
 }
 
+function weighLineCount(line: CaptionLine, { detailLineCount }: CaptionStyle): number {
+  if (detailLineCount === null) return EVIDENCE.unknownLineCount;
+  if (detailLineCount === 0) return EVIDENCE.extraLineWithoutDetails;
+  return listLinesBelow(line).length > detailLineCount ? EVIDENCE.extraLine : EVIDENCE.noExtraLine;
+}
+
 function weighJoin(
   name: ParsedName,
   line: CaptionLine,
   next: CaptionLine,
-  style: WrapStyle,
+  style: CaptionStyle,
 ): number {
   const isIncomplete = countNameWords(name.words) + name.wordsAfterComma.length < 2;
   const lastKind = (name.wordsAfterComma.at(-1) ?? name.words.at(-1))?.kind;
   const endsMidName = line.text.endsWith('-') || (isIncomplete && line.text.endsWith(','));
   if (endsMidName || lastKind === 'particle') return Infinity;
-  if (isIncomplete && style.hasOneWordPerLine) return Infinity;
+  if (style.hasOneWordPerLine && !line.previous) return Infinity;
 
-  const hasExtraLine = listLinesBelow(line).length > (style.detailLineCount ?? 0);
   return getSum([
     EVIDENCE.prior,
     isIncomplete ? EVIDENCE.incompleteName : 0,
-    isOneWord(next) ? EVIDENCE.oneWordContinuation : 0,
+    isOneWordName(next) ? EVIDENCE.oneWordContinuation : 0,
     wouldNextWordFit(line, next, style.maxLineWidth) ? EVIDENCE.nextWordFits : 0,
-    hasExtraLine ? EVIDENCE.extraLine : EVIDENCE.noExtraLine,
-    next.nameScore < next.name.score ? EVIDENCE.repeatedText : 0,
+    weighLineCount(line, style),
+    next.isRepeated ? EVIDENCE.repeatedText : 0,
     weighSize(next.fontSize / line.fontSize, style),
   ]);
 }
 
 /** Extends the name that starts on `firstLine` over the lines that continue it. */
-export function joinWrappedName(firstLine: CaptionLine, style: WrapStyle): JoinedName {
-  const joined = { name: firstLine.name, lines: [firstLine], isJoinDoubtful: false };
+export function joinWrappedName(firstLine: CaptionLine, style: CaptionStyle): JoinedName {
+  const name = parseName(firstLine.text, style.phraseIndex);
+  const joined = { name, lines: [firstLine], isJoinDoubtful: false };
   let { text } = firstLine;
   let line = firstLine;
   while (joined.lines.length < MAX_NAME_LINE_COUNT) {
@@ -128,7 +142,7 @@ export function joinWrappedName(firstLine: CaptionLine, style: WrapStyle): Joine
     if (evidence <= 0) break;
 
     text += text.endsWith('-') ? next.text : ` ${next.text}`;
-    joined.name = parseName(text);
+    joined.name = parseName(text, style.phraseIndex);
     joined.lines.push(next);
     line = next;
   }

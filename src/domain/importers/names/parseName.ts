@@ -13,11 +13,16 @@ export type ParsedName = {
   score: number;
   /** Whether nothing follows the name, so that it can continue on the next line. */
   endsLine: boolean;
+  hasFinalBrackets: boolean;
+  /** Which of the line's phrases holds the name. */
+  phraseIndex: number;
 };
 
 /** A name is usually the first phrase of its line. */
 const LATER_PHRASE_FACTOR = 0.7;
-const LABELLED_NAME_SCORE = 1.3;
+/** The factor for a phrase other than the one that holds the page's other names. */
+const UNUSUAL_PHRASE_FACTOR = 0.35;
+const LABELLED_NAME_FACTOR = 1.3;
 /** The least score at which words after a comma can be given names. */
 const MIN_GIVEN_NAME_SCORE = 0.3;
 
@@ -27,6 +32,15 @@ const PHRASE_SEPARATOR = /\s*([,;:|•–—]|\s[-/·]\s|\sas\s|\.{3,})\s*/;
 /** ", Jr." belongs to the name before it. The comma is restored in the word's text. */
 const COMMA_BEFORE_SUFFIX = /,\s*(?=(?:[JS]r|[JS]R|II|III|IV)\b)/g;
 const FOOTNOTE_MARK = /[*†‡]+/g;
+
+const NO_NAME: ParsedName = {
+  words: [],
+  wordsAfterComma: [],
+  score: 0,
+  endsLine: false,
+  hasFinalBrackets: false,
+  phraseIndex: 0,
+};
 
 type Phrase = { name: PhraseName; text: string; separatorBefore: string };
 
@@ -51,7 +65,7 @@ function getWordsAfterComma(phrase: Phrase, nextPhrase: Phrase | undefined): Nam
 }
 
 function parsePhrase(phrase: Phrase, index: number, phrases: Phrase[]): ParsedName {
-  const { words } = phrase.name;
+  const { words, hasFinalBrackets } = phrase.name;
   const wordsAfterComma = getWordsAfterComma(phrase, phrases[index + 1]);
   const lastIndex = wordsAfterComma.length > 0 ? index + 1 : index;
   const isLastPhrase = phrases.slice(lastIndex + 1).every(({ text }) => text === '');
@@ -59,11 +73,16 @@ function parsePhrase(phrase: Phrase, index: number, phrases: Phrase[]): ParsedNa
 
   const isFamilyName = wordsAfterComma.length > 0 && countNameWords(words) === 1;
   const isLabel = phrases[index + 1]?.separatorBefore === ':' && countNameWords(words) < 2;
-  let score = isFamilyName && phrase.name.score >= MIN_GIVEN_NAME_SCORE ? 1 : phrase.name.score;
-  if (index > 0) score *= LATER_PHRASE_FACTOR;
-  if (isLabel) score = 0;
-  if (words.length > 0 && isNameLabel(phrases[index - 1])) score = LABELLED_NAME_SCORE;
-  return { words, wordsAfterComma, score, endsLine };
+  const score = isFamilyName && phrase.name.score >= MIN_GIVEN_NAME_SCORE ? 1 : phrase.name.score;
+  const laterFactor = isNameLabel(phrases[index - 1]) ? LABELLED_NAME_FACTOR : LATER_PHRASE_FACTOR;
+  return {
+    words,
+    wordsAfterComma,
+    score: isLabel ? 0 : score * (index > 0 ? laterFactor : 1),
+    endsLine,
+    hasFinalBrackets,
+    phraseIndex: index,
+  };
 }
 
 /** Puts the comma of "Boyle, Jr." back on the word before the suffix. */
@@ -76,14 +95,18 @@ function restoreSuffixComma(words: NameWord[], text: string): NameWord[] {
 }
 
 /** Finds the name on a line, leaving out labels, IDs, pronouns, roles, degrees and sentences. */
-export function parseName(text: string): ParsedName {
+export function parseName(text: string, usualPhraseIndex?: number): ParsedName {
   const cleanedText = text
     .replace(PRONOUNS, ' | ')
     .replace(FOOTNOTE_MARK, '')
     .replace(COMMA_BEFORE_SUFFIX, ' ')
     .trim();
-  const name = findBest(splitPhrases(cleanedText).map(parsePhrase), ({ score }) => score);
-  if (!name?.score) return { words: [], wordsAfterComma: [], score: 0, endsLine: false };
+  const name = findBest(
+    splitPhrases(cleanedText).map(parsePhrase),
+    ({ score, phraseIndex }) =>
+      score * ((usualPhraseIndex ?? phraseIndex) === phraseIndex ? 1 : UNUSUAL_PHRASE_FACTOR),
+  );
+  if (!name?.score) return NO_NAME;
   return {
     ...name,
     words: restoreSuffixComma(name.words, text),

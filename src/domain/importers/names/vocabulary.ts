@@ -6,12 +6,14 @@ function createWordSet(words: string): ReadonlySet<string> {
 export const HONORIFICS = createWordSet(`
   mr mrs ms mx miss dr dra drs prof professor sir dame rev revd reverend fr hon honorable
   honourable rabbi pastor sen senator rep cllr councillor capt lt col sgt maj gen cdr adm assoc
-  asst ing dipl mme mlle herr frau sra dott
+  asst rt ing dipl mme mlle herr frau sra dott lord lady father sister judge justice mayor captain
+  colonel sergeant lieutenant councilor ambassador
 `);
 
 export const DEGREES = createWordSet(`
   phd dphil edd psyd pharmd md dds dmd dvm dnp jd llm llb mba mph mpa mfa msc msw msn med meng
   mphil bsc bsn beng ba bs ma ms do rn np pa pe cpa cfa pmp esq obe mbe cbe kc qc frs facs
+  frcp frcs faan facp mp lcsw aprn fnp drph scd
 `);
 
 export const SUFFIXES = createWordSet('jr sr ii iii iv');
@@ -34,7 +36,7 @@ export const COMMON_WORDS = createWordSet(`
   director manager officer chief head lead leader senior junior principal deputy acting interim
   assistant associate executive founder cofounder owner partner ceo cto cfo coo cio vp svp evp
   coordinator administrator supervisor advisor adviser consultant analyst engineer developer
-  designer architect researcher fellow lecturer instructor teacher tutor coach student candidate
+  designer architect researcher fellow professor lecturer instructor teacher tutor coach student candidate
   graduate undergraduate postdoc intern volunteer speaker moderator host guest editor writer author
   producer actor attorney counsel nurse doctor physician surgeon technician representative
   delegate liaison accountant librarian counselor emeritus emerita faculty

@@ -1,5 +1,5 @@
 import type { Pairing } from './pairFaces';
-import { isSameOffset } from './placement';
+import { isSameOffset, isVertical } from './placement';
 import { MIN_PLAUSIBLE_SCORE } from './rankNameLines';
 import {
   containsCenter,
@@ -12,11 +12,16 @@ import {
 } from '../boxes';
 import { type CaptionLine, getFirstLine } from '../names/captionLines';
 import type { Box, PageScan } from '../pageScan';
-import { findBest, getMedian, getShare } from '../statistics';
+import { findBest, getMedian } from '../statistics';
 import { getSizeRatio } from '../text/fontSize';
 
 /** A name that is printed like the page's other names, with the position of its missing face. */
-export type FacelessName = { line: CaptionLine; expectedFace: Box };
+export type FacelessName = {
+  line: CaptionLine;
+  expectedFace: Box;
+  /** Whether the name is aligned with paired names. Otherwise it may be other text. */
+  isInGrid: boolean;
+};
 
 const MAX_SIZE_RATIO = 1.2;
 /** In ems. Captions in one column are aligned this closely. */
@@ -66,12 +71,11 @@ export function findFacelessNames(
   const takenStacks = new Set(allPairings.map(({ line }) => getFirstLine(line)));
 
   const isInGrid = ({ box }: CaptionLine): boolean =>
-    getShare(
-      pairings,
+    pairings.some(
       ({ line }) =>
-        getGapY(line.box, box) < 0 ||
+        (isVertical(model.direction) && getGapY(line.box, box) < 0) ||
         Math.abs(getEdge(line.box) - getEdge(box)) <= MAX_MISALIGNMENT * fontSize,
-    ) > 0;
+    );
   const isVacant = (expectedFace: Box): boolean =>
     containsCenter(getPageBox(pageSize), expectedFace) &&
     faces.every((face) => getOverlapRatio(face, expectedFace) === 0) &&
@@ -81,8 +85,8 @@ export function findFacelessNames(
   const names = lines
     .filter((line) => line.nameScore >= MIN_PLAUSIBLE_SCORE && !line.continuesParagraph)
     .filter((line) => !takenStacks.has(getFirstLine(line)) && getLineIndex(line) === lineIndex)
-    .filter((line) => getSizeRatio(line.fontSize, fontSize) <= MAX_SIZE_RATIO && isInGrid(line))
-    .map((line) => ({ line, expectedFace: predictFace(line) }))
+    .filter((line) => getSizeRatio(line.fontSize, fontSize) <= MAX_SIZE_RATIO)
+    .map((line) => ({ line, expectedFace: predictFace(line), isInGrid: isInGrid(line) }))
     .filter(({ expectedFace }) => isVacant(expectedFace));
   return names.filter(
     ({ line }) => !names.some((other) => containsCenter(other.expectedFace, line.box)),

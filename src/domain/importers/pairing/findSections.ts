@@ -1,4 +1,11 @@
-import { type Direction, DIRECTIONS, isNearFace, isSameOffset, type Placement } from './placement';
+import {
+  type Direction,
+  DIRECTIONS,
+  isNearFace,
+  isSameOffset,
+  isVertical,
+  type Placement,
+} from './placement';
 import { MIN_PLAUSIBLE_SCORE, type NameOption } from './rankNameLines';
 import { type CaptionLine, getFirstLine } from '../names/captionLines';
 import type { Box } from '../pageScan';
@@ -21,6 +28,9 @@ const SINGLE_FACE_PREFERENCE_STEP = 0.17;
 const UNUSUAL_DIRECTION_FACTOR = 0.93;
 /** Subtracted once per section, so that one arrangement beats several that explain as much. */
 const SECTION_COST = 0.15;
+/** The factors for a section in another direction than the first. Few pages mix above and below. */
+const OTHER_DIRECTION_FACTOR = 0.9;
+const OPPOSITE_DIRECTION_FACTOR = 0.65;
 
 function sampleEvenly<Item>(items: Item[], maxCount: number): Item[] {
   const step = Math.ceil(items.length / maxCount);
@@ -73,10 +83,19 @@ function findSection(
   return findBest(sections, ({ score }) => score);
 }
 
-/** Takes the face, and the whole stack of its name: the other lines are that person's details. */
-function takeOption({ face, line }: NameOption, taken: Set<Box | CaptionLine>): void {
+function discountSection(section: Section, firstDirection: Direction): Section {
+  if (section.direction === firstDirection) return section;
+  const isOpposite = isVertical(section.direction) && isVertical(firstDirection);
+  const factor = isOpposite ? OPPOSITE_DIRECTION_FACTOR : OTHER_DIRECTION_FACTOR;
+  return { ...section, score: factor * section.score };
+}
+
+/** Takes the face, and the lines that are stacked with its name: they are that person's details. */
+function takeOption({ face, line, captionLines }: NameOption, taken: Set<Box | CaptionLine>): void {
   taken.add(face);
-  for (let next: CaptionLine | null = getFirstLine(line); next; next = next.next) taken.add(next);
+  for (const other of captionLines) {
+    if (getFirstLine(other) === getFirstLine(line)) taken.add(other);
+  }
 }
 
 /**
@@ -95,7 +114,9 @@ export function findSections(
     sections.push(section);
     section.options.forEach((option) => takeOption(option, taken));
     section = findBest(
-      DIRECTIONS.flatMap((direction) => findSection(table, direction, taken, usual) ?? []),
+      DIRECTIONS.flatMap((direction) => findSection(table, direction, taken, usual) ?? []).map(
+        (next) => discountSection(next, firstDirection),
+      ),
       ({ score }) => score,
     );
   }

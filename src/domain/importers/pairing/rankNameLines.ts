@@ -6,7 +6,7 @@ import { getMedian, getSum } from '../statistics';
 import { getSizeRatio } from '../text/fontSize';
 
 /** A possible name of a face. A typical name next to its face scores about 1. */
-export type NameOption = Placement & { score: number };
+export type NameOption = Placement & { score: number; captionLines: CaptionLine[] };
 
 /** Which line of a caption holds the name, learned from captions that share a direction. */
 export type LineStyle = {
@@ -84,7 +84,7 @@ export function rankNameLines(caption: Caption, style: LineStyle): NameOption[] 
       const placement = { face, line, direction };
       const score =
         Math.sqrt(line.nameScore) * getStyleFactor(line, index, style) * getProximity(placement);
-      return { ...placement, score };
+      return { ...placement, score, captionLines: caption.lines };
     })
     .filter(({ score }) => score > 0)
     .sort((first, second) => second.score - first.score);

@@ -5,18 +5,12 @@ import type { Box } from '../pageScan';
 /** In points. An edge of a region that is this close to the page's edge cuts nothing. */
 const PAGE_EDGE_TOLERANCE = 0.5;
 
-/** Returns whether `box` is within `margin` of an edge at which `region` cuts through the page. */
-export function touchesCutEdge(box: Box, region: Box, pageSize: Size, margin: number): boolean {
-  const edges = [
-    { distance: box.x - region.x, remainder: region.x },
-    { distance: box.y - region.y, remainder: region.y },
-    { distance: getRight(region) - getRight(box), remainder: pageSize.width - getRight(region) },
-    {
-      distance: getBottom(region) - getBottom(box),
-      remainder: pageSize.height - getBottom(region),
-    },
-  ];
-  return edges.some(
-    ({ distance, remainder }) => remainder > PAGE_EDGE_TOLERANCE && distance < margin,
+/** Returns whether `box` reaches an edge at which `region` cuts through the page. */
+export function touchesCutEdge(box: Box, region: Box, { width, height }: Size): boolean {
+  return (
+    (box.x < region.x && region.x > PAGE_EDGE_TOLERANCE) ||
+    (box.y < region.y && region.y > PAGE_EDGE_TOLERANCE) ||
+    (getRight(box) > getRight(region) && getRight(region) < width - PAGE_EDGE_TOLERANCE) ||
+    (getBottom(box) > getBottom(region) && getBottom(region) < height - PAGE_EDGE_TOLERANCE)
   );
 }

@@ -6,6 +6,7 @@ import {
   getFaceSize,
   getOverlapRatio,
   intersectBoxes,
+  padBox,
   toPageBox,
 } from '../boxes';
 import type { Box, PageScan } from '../pageScan';
@@ -35,7 +36,11 @@ export function mergeFaces(scan: PageScan, region: Box, faceRects: Rect[]): Page
   const faces = [...scan.faces];
   for (const rect of faceRects) {
     const face = intersectBoxes(toPageBox(rect, region), region);
-    const isCut = touchesCutEdge(face, region, scan.pageSize, CUT_MARGIN * getFaceSize(face));
+    const isCut = touchesCutEdge(
+      padBox(face, CUT_MARGIN * getFaceSize(face)),
+      region,
+      scan.pageSize,
+    );
     const isKnown = faces.some((known) => getOverlapRatio(known, face) >= MIN_DUPLICATE_OVERLAP);
     if (getArea(face) > 0 && !isCut && !isKnown) faces.push(face);
   }

@@ -1,13 +1,13 @@
 import { touchesCutEdge } from './cutEdges';
 import type { RecognizedWord } from '../../services/TextService';
-import { getArea, getOverlapRatio, toPageBox } from '../boxes';
+import { getArea, getOverlapRatio, padBox, toPageBox } from '../boxes';
 import type { Box, PageScan, Word } from '../pageScan';
 import { getMean } from '../statistics';
 
 /** Two words that overlap by this share of the smaller one are readings of the same print. */
 const MIN_DUPLICATE_OVERLAP = 0.4;
 /** In word heights. A word this close to the edge of a region may be cut by it. */
-const CUT_MARGIN = 0.3;
+const CUT_MARGIN = { x: 1, y: 0.2 };
 /** A later reading is from a sharper render, so it wins unless it is this much less confident. */
 const CONFIDENCE_ALLOWANCE = 0.1;
 
@@ -21,7 +21,10 @@ export function mergeWords(scan: PageScan, region: Box, words: RecognizedWord[])
   const addedWords = words
     .map((word) => ({ ...word, ...toPageBox(word, region), text: word.text.trim() }))
     .filter((word) => word.text !== '' && getArea(word) > 0)
-    .filter((word) => !touchesCutEdge(word, region, scan.pageSize, CUT_MARGIN * word.h))
+    .filter((word) => {
+      const paddedBox = padBox(word, CUT_MARGIN.x * word.h, CUT_MARGIN.y * word.h);
+      return !touchesCutEdge(paddedBox, region, scan.pageSize);
+    })
     .filter((word) => {
       const rivals = knownWords.filter((known) => isSamePrint(known, word));
       const rivalConfidence = getMean(rivals.map((rival) => rival.confidence));

@@ -1,4 +1,5 @@
 import { limitRenderScale } from './renderScale';
+import { clampNumber } from '../../entities/geometry';
 import type { PageAnalysis } from '../analyzePage';
 import { getFaceSize, getOverlapRatio, getPageBox, padBox } from '../boxes';
 import type { Box, RenderRequest } from '../pageScan';
@@ -8,9 +9,13 @@ import { findBest, getMedian } from '../statistics';
 /** A tile is a square of this share of the page's long side, and overlaps the next by this share. */
 const TILE_SHARE = 0.45;
 const TILE_OVERLAP = 0.25;
+/** On a long page, a tile is as wide as the page, but at least this share, to bound their number. */
+const MIN_TILE_SHARE = 0.06;
+/** A page this many times longer than wide, such as a printed web page, is always tiled. */
+const MIN_LONG_PAGE_RATIO = 2.5;
 const TILE_PIXELS = 1280;
 /** A detector misses faces at about this share of the image's long side. */
-const SMALL_FACE_SHARE = 0.035;
+const SMALL_FACE_SHARE = 0.025;
 /** A page with this many more names than faces may hold faces too small for the first pass. */
 const MIN_EXCESS_NAME_COUNT = 4;
 const MIN_FULL_NAME_SCORE = 0.8;
@@ -24,7 +29,12 @@ function listOffsets(length: number, side: number): number[] {
 }
 
 function listTiles(page: Box): Box[] {
-  const side = TILE_SHARE * Math.max(page.w, page.h);
+  const longSide = Math.max(page.w, page.h);
+  const side = clampNumber(
+    Math.min(page.w, page.h),
+    MIN_TILE_SHARE * longSide,
+    TILE_SHARE * longSide,
+  );
   const [w, h] = [Math.min(side, page.w), Math.min(side, page.h)];
   return listOffsets(page.h, h).flatMap((y) => listOffsets(page.w, w).map((x) => ({ x, y, w, h })));
 }
@@ -42,8 +52,9 @@ function selectTiles(tiles: Box[], targets: Box[]): Box[] {
 }
 
 function needsAllTiles({ scan: { faces, pageSize }, lines, pairings }: PageAnalysis): boolean {
+  const longSide = Math.max(pageSize.width, pageSize.height);
+  if (longSide >= MIN_LONG_PAGE_RATIO * Math.min(pageSize.width, pageSize.height)) return true;
   if (pairings.length >= MIN_EXCESS_NAME_COUNT) {
-    const longSide = Math.max(pageSize.width, pageSize.height);
     return getMedian(faces.map(getFaceSize)) < SMALL_FACE_SHARE * longSide;
   }
   const nameLines = lines.filter((line) => !line.previous && line.nameScore >= MIN_FULL_NAME_SCORE);
@@ -54,9 +65,9 @@ function needsAllTiles({ scan: { faces, pageSize }, lines, pairings }: PageAnaly
 export function planFaceScans(analysis: PageAnalysis): RenderRequest[] {
   const { scan, lines, pairings } = analysis;
   const tiles = listTiles(getPageBox(scan.pageSize));
-  const targets = findFacelessNames(scan, lines, pairings).map(({ expectedFace }) =>
-    padBox(expectedFace, getFaceSize(expectedFace) / 2),
-  );
+  const targets = findFacelessNames(scan, lines, pairings)
+    .filter(({ line, isInGrid }) => isInGrid || line.nameScore >= MIN_FULL_NAME_SCORE)
+    .map(({ expectedFace }) => padBox(expectedFace, getFaceSize(expectedFace) / 2));
   return (needsAllTiles(analysis) ? tiles : selectTiles(tiles, targets)).map((box) => ({
     box,
     scale: limitRenderScale(TILE_PIXELS / Math.max(box.w, box.h), box),

@@ -17,7 +17,7 @@ const MIN_UNREAD_SHARE = { smallPrint: 0.15, anyPrint: 0.6 };
 /** Bounds the extra readings of one page. */
 const MAX_CAPTION_SCAN_COUNT = 16;
 /** In ems: the margin around a caption, for words that the first reading missed. */
-const CAPTION_MARGIN = { x: 2, y: 0.8 };
+const CAPTION_MARGIN = { x: 2.5, y: 0.7 };
 /** A name can wrap, so the line after it is read too. */
 const FOLLOWING_LINE_COUNT = 1;
 
@@ -71,7 +71,11 @@ export function planCaptionScans(analysis: PageAnalysis): RenderRequest[] {
       const pairing = pairings.find(
         (candidate) => candidate.face === face && !candidate.isDoubtful,
       );
-      const area = pairing ? getCaptionArea([pairing]) : usualArea;
+      const ownArea = pairing ? getCaptionArea([pairing]) : usualArea;
+      // The first reading may have found only a part of the line.
+      const isUsual = pairing && usualPairings.includes(pairing);
+      const { x, w } = isUsual ? usualArea : ownArea;
+      const area = { ...ownArea, x, w };
       const box = { ...area, x: area.x + getCenterX(face), y: area.y + getCenterY(face) };
       const paddedBox = padBox(box, CAPTION_MARGIN.x * fontSize, CAPTION_MARGIN.y * fontSize);
       return intersectBoxes(paddedBox, getPageBox(scan.pageSize));

@@ -17,6 +17,7 @@ const MAX_CONFIRMED_EDIT_RATIO = 0.25;
 const HIGH_CONFIDENCE = 0.9;
 /** Only words of this length tell whether the embedded text agrees with the page. */
 const MIN_TELLING_WORD_LENGTH = 4;
+const MAX_UNREAD_WORD_COUNT = 2;
 
 /** What a broken font mapping leaves in a word: replacement, control and private-use characters. */
 const GARBLED_CHARACTER = /[\ufffd\u0000-\u001f\ue000-\uf8ff]/;
@@ -91,6 +92,28 @@ function hasUnreadNeighbor(run: WordRun, { words }: EmbeddedText, isTaken: boole
   return isUnread(run.start - 1, run.start) || isUnread(run.end, run.end - 1);
 }
 
+/** Extends `run` to its whole embedded line, if the rest is a word or two that were not read. */
+function addUnreadWords(run: WordRun, embedded: EmbeddedText, isTaken: boolean[]): WordRun {
+  const { words } = embedded;
+  const lineIndex = words[run.start]?.lineIndex;
+  let { start, end } = run;
+  while (words[start - 1]?.lineIndex === lineIndex && !isTaken[start - 1]) start -= 1;
+  while (words[end]?.lineIndex === lineIndex && !isTaken[end]) end += 1;
+
+  const isWholeLine = [start - 1, end].every((index) => words[index]?.lineIndex !== lineIndex);
+  if (!isWholeLine || end - start > run.end - run.start + MAX_UNREAD_WORD_COUNT) return run;
+  return {
+    ...run,
+    start,
+    end,
+    text: words
+      .slice(start, end)
+      .map(({ text }) => text)
+      .join(' '),
+    editDistance: Infinity,
+  };
+}
+
 /** Returns the run's text, unless the text layer is visibly worse than the reading. */
 function chooseText(line: TextLine, run: WordRun): string {
   const isRespaced = run.end - run.start !== line.wordConfidences.length;
@@ -120,12 +143,11 @@ export function correctSpelling(lines: TextLine[], embeddedText: string | null):
   return lines.map((line) => {
     const run = runsByLine.get(line);
     if (!run) return { ...line, spelling: 'absent' };
+    if (hasUnreadNeighbor(run, embedded, isTaken)) {
+      const text = chooseText(line, addUnreadWords(run, embedded, isTaken));
+      return { ...line, text, spelling: 'uncertain' };
+    }
     const isClose = run.editDistance <= MAX_CONFIRMED_EDIT_RATIO * getWordKey(run.text).length;
-    const isConfirmed = isClose && !hasUnreadNeighbor(run, embedded, isTaken);
-    return {
-      ...line,
-      text: chooseText(line, run),
-      spelling: isConfirmed ? 'confirmed' : 'uncertain',
-    };
+    return { ...line, text: chooseText(line, run), spelling: isClose ? 'confirmed' : 'uncertain' };
   });
 }

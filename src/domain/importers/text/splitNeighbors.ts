@@ -46,7 +46,8 @@ function findSpannedFaces(line: Box, faces: Box[]): Box[] {
 function splitAtWideGaps(words: Word[]): Word[][] {
   const gaps = listGaps(words);
   const minWidth = Math.max(MIN_WIDE_GAP, MIN_WIDE_GAP_RATIO * getUsualSpace(gaps));
-  const cutGaps = gaps.length > 1 ? gaps.filter((gap) => gap.width >= minWidth) : [];
+  // A lone word beside a wide gap is more often a word whose box is too short than a caption.
+  const cutGaps = gaps.slice(1, -1).filter((gap) => gap.width >= minWidth);
   const startIndexes = [0, ...cutGaps.map((gap) => gap.index)];
   return startIndexes.map((start, index) => words.slice(start, startIndexes[index + 1]));
 }

@@ -1,0 +1,96 @@
+import { type CaptionLine, isSentence } from './captionLines';
+import { countNameWords } from './findNameInPhrase';
+import { groupItems } from '../statistics';
+import { getWordKey } from '../text/embeddedText';
+
+/** Roles and employers repeat on a page, and names seldom do. By the number of occurrences. */
+const REPEATED_LINE_FACTORS = [1, 1, 0.7, 0.4];
+const MIN_REPEATED_LINE_FACTOR = 0.3;
+/** The same for a word that several different lines share, such as the "Officer" of job titles. */
+const MIN_SHARED_WORD_COUNT = 3;
+const SHARED_WORD_FACTOR = 0.8;
+/** The factor for a word that the page also has in lower case. */
+const ORDINARY_WORD_FACTOR = 0.65;
+/** The factor for a name that an email address or the start of a biography repeats. */
+const ECHO_FACTOR = 1.2;
+/** Text that the embedded text lacks is usually part of a photo or logo. */
+const ABSENT_TEXT_FACTOR = 0.7;
+/** Two stacked one-word lines are likely to be a given name and a family name. */
+const STACKED_WORDS_FACTOR = 1.6;
+const MIN_ONE_WORD_SCORE = 0.5;
+/** Shorter words match by chance. */
+const MIN_TELLING_KEY_LENGTH = 4;
+/** A biography names its subject within this many words: "Dr. Okafor is". */
+const SUBJECT_WORD_COUNT = 2;
+
+/** What a page's text says about its words. Each collection holds word keys. */
+type WordEvidence = {
+  lineCounts: Map<string, number>;
+  lowercaseKeys: Set<string>;
+  subjectKeys: Set<string>;
+  emailKeys: string;
+};
+
+function listNameKeys({ name }: CaptionLine): string[] {
+  return name.words.map(({ key }) => key).filter((key) => key.length >= MIN_TELLING_KEY_LENGTH);
+}
+
+function collectWordEvidence(lines: CaptionLine[]): WordEvidence {
+  const topLines = lines.filter((line) => !line.continuesParagraph);
+  const nameKeys = topLines.filter((line) => !isSentence(line)).flatMap(listNameKeys);
+  const words = lines.flatMap(({ text }) => text.split(' '));
+  const subjects = topLines
+    .filter(isSentence)
+    .flatMap(({ text }) => text.split(' ').slice(0, SUBJECT_WORD_COUNT));
+  return {
+    lineCounts: new Map(
+      [...groupItems(nameKeys, (key) => key)].map(([key, group]) => [key, group.length]),
+    ),
+    lowercaseKeys: new Set(
+      lines
+        .filter(isSentence)
+        .flatMap(({ text }) => text.split(' '))
+        .filter((word) => /^\p{Ll}+[,.]?$/u.test(word))
+        .map(getWordKey),
+    ),
+    subjectKeys: new Set(subjects.map(getWordKey)),
+    emailKeys: words
+      .filter((word) => word.includes('@'))
+      .map((email) => getWordKey(email.slice(0, email.indexOf('@'))))
+      .join(' '),
+  };
+}
+
+function getWordFactor(line: CaptionLine, evidence: WordEvidence): number {
+  const keys = listNameKeys(line);
+  const isEchoed = (key: string): boolean =>
+    evidence.subjectKeys.has(key) || evidence.emailKeys.includes(key);
+  if (!isSentence(line) && keys.some(isEchoed)) return ECHO_FACTOR;
+  if (keys.some((key) => evidence.lowercaseKeys.has(key))) return ORDINARY_WORD_FACTOR;
+  const isShared = keys.some((key) => (evidence.lineCounts.get(key) ?? 0) >= MIN_SHARED_WORD_COUNT);
+  return isShared ? SHARED_WORD_FACTOR : 1;
+}
+
+/** Returns whether `line` is a single word that can be a name. */
+export function isOneWordName(line: CaptionLine | null): boolean {
+  if (!line) return false;
+  const { words, wordsAfterComma, score } = line.name;
+  return countNameWords(words) === 1 && wordsAfterComma.length === 0 && score >= MIN_ONE_WORD_SCORE;
+}
+
+/** Sets each line's `nameScore` and `isRepeated` from the other text on its page. */
+export function adjustNameScores(lines: CaptionLine[]): void {
+  const evidence = collectWordEvidence(lines);
+  for (const group of groupItems(lines, ({ text }) => getWordKey(text)).values()) {
+    for (const line of group) {
+      const startsStackedName = !line.previous && isOneWordName(line) && isOneWordName(line.next);
+      line.isRepeated = group.length > 1;
+      line.nameScore =
+        line.name.score *
+        getWordFactor(line, evidence) *
+        (REPEATED_LINE_FACTORS[group.length] ?? MIN_REPEATED_LINE_FACTOR) *
+        (line.spelling === 'absent' ? ABSENT_TEXT_FACTOR : 1) *
+        (startsStackedName ? STACKED_WORDS_FACTOR : 1);
+    }
+  }
+}
