@@ -16,6 +16,8 @@ function createProject(platform) {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch: ['<rootDir>/test/**/*.test.ts?(x)'],
+    // A file named `*.android.test.ts` covers behavior that only Android has.
+    testPathIgnorePatterns: platform === 'android' ? [] : ['\\.android\\.test\\.'],
     setupFiles: ['<rootDir>/test/support/mockNativeLibraries.ts'],
     moduleNameMapper: {
       '\\.css$': '<rootDir>/test/support/emptyModule.ts',

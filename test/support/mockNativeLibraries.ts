@@ -4,3 +4,11 @@ jest.mock('react-native-worklets', () =>
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
+
+// Expo Router's testing library replaces Reanimated with this module, in which animations take no
+// time and shared values reset on each render. Reanimated itself runs on Jest's fake timers.
+jest.mock('react-native-reanimated/mock', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  useReducedMotion: jest.fn(() => false),
+}));
