@@ -23,9 +23,10 @@ const MIN_TELLING_KEY_LENGTH = 4;
 /** A biography names its subject within this many words: "Dr. Okafor is". */
 const SUBJECT_WORD_COUNT = 2;
 
-/** What a page's text says about its words. Each collection holds word keys. */
+/** What a page's text says about its words.  */
 type WordEvidence = {
-  lineCounts: Map<string, number>;
+  linesByName: Map<string, CaptionLine[]>;
+  occurrencesByKey: Map<string, string[]>;
   lowercaseKeys: Set<string>;
   subjectKeys: Set<string>;
   emailKeys: string;
@@ -35,29 +36,27 @@ function listNameKeys({ name }: CaptionLine): string[] {
   return name.words.map(({ key }) => key).filter((key) => key.length >= MIN_TELLING_KEY_LENGTH);
 }
 
+function getNameKey({ name }: CaptionLine): string {
+  return [...name.words, ...name.wordsAfterComma].map(({ key }) => key).join('');
+}
+
 function collectWordEvidence(lines: CaptionLine[]): WordEvidence {
-  const topLines = lines.filter((line) => !line.continuesParagraph);
-  const nameKeys = topLines.filter((line) => !isSentence(line)).flatMap(listNameKeys);
-  const words = lines.flatMap(({ text }) => text.split(' '));
-  const subjects = topLines
-    .filter(isSentence)
-    .flatMap(({ text }) => text.split(' ').slice(0, SUBJECT_WORD_COUNT));
+  const listWords = ({ text }: CaptionLine): string[] => text.split(' ');
+  const shortLines = lines.filter((line) => !line.continuesParagraph && !isSentence(line));
+  const sentences = lines.filter(isSentence);
+  const subjects = sentences
+    .filter((line) => !line.continuesParagraph)
+    .flatMap((line) => listWords(line).slice(0, SUBJECT_WORD_COUNT));
+  const lowercaseWords = sentences
+    .flatMap(listWords)
+    .filter((word) => /^\p{Ll}+[,.]?$/u.test(word));
+  const emailUserNames = lines.flatMap(({ text }) => text.match(/\S+(?=@)/g) ?? []);
   return {
-    lineCounts: new Map(
-      [...groupItems(nameKeys, (key) => key)].map(([key, group]) => [key, group.length]),
-    ),
-    lowercaseKeys: new Set(
-      lines
-        .filter(isSentence)
-        .flatMap(({ text }) => text.split(' '))
-        .filter((word) => /^\p{Ll}+[,.]?$/u.test(word))
-        .map(getWordKey),
-    ),
+    linesByName: groupItems(shortLines, getNameKey),
+    occurrencesByKey: groupItems(shortLines.flatMap(listNameKeys), (key) => key),
+    lowercaseKeys: new Set(lowercaseWords.map(getWordKey)),
     subjectKeys: new Set(subjects.map(getWordKey)),
-    emailKeys: words
-      .filter((word) => word.includes('@'))
-      .map((email) => getWordKey(email.slice(0, email.indexOf('@'))))
-      .join(' '),
+    emailKeys: emailUserNames.map(getWordKey).join(' '),
   };
 }
 
@@ -67,7 +66,9 @@ function getWordFactor(line: CaptionLine, evidence: WordEvidence): number {
     evidence.subjectKeys.has(key) || evidence.emailKeys.includes(key);
   if (!isSentence(line) && keys.some(isEchoed)) return ECHO_FACTOR;
   if (keys.some((key) => evidence.lowercaseKeys.has(key))) return ORDINARY_WORD_FACTOR;
-  const isShared = keys.some((key) => (evidence.lineCounts.get(key) ?? 0) >= MIN_SHARED_WORD_COUNT);
+  const isShared = keys.some(
+    (key) => (evidence.occurrencesByKey.get(key)?.length ?? 0) >= MIN_SHARED_WORD_COUNT,
+  );
   return isShared ? SHARED_WORD_FACTOR : 1;
 }
 
@@ -81,16 +82,15 @@ export function isOneWordName(line: CaptionLine | null): boolean {
 /** Sets each line's `nameScore` and `isRepeated` from the other text on its page. */
 export function adjustNameScores(lines: CaptionLine[]): void {
   const evidence = collectWordEvidence(lines);
-  for (const group of groupItems(lines, ({ text }) => getWordKey(text)).values()) {
-    for (const line of group) {
-      const startsStackedName = !line.previous && isOneWordName(line) && isOneWordName(line.next);
-      line.isRepeated = group.length > 1;
-      line.nameScore =
-        line.name.score *
-        getWordFactor(line, evidence) *
-        (REPEATED_LINE_FACTORS[group.length] ?? MIN_REPEATED_LINE_FACTOR) *
-        (line.spelling === 'absent' ? ABSENT_TEXT_FACTOR : 1) *
-        (startsStackedName ? STACKED_WORDS_FACTOR : 1);
-    }
+  for (const line of lines) {
+    const occurrenceCount = evidence.linesByName.get(getNameKey(line))?.length ?? 1;
+    const startsStackedName = !line.previous && isOneWordName(line) && isOneWordName(line.next);
+    line.isRepeated = occurrenceCount > 1;
+    line.nameScore =
+      line.name.score *
+      getWordFactor(line, evidence) *
+      (REPEATED_LINE_FACTORS[occurrenceCount] ?? MIN_REPEATED_LINE_FACTOR) *
+      (line.spelling === 'absent' ? ABSENT_TEXT_FACTOR : 1) *
+      (startsStackedName ? STACKED_WORDS_FACTOR : 1);
   }
 }

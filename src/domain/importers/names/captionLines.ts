@@ -9,7 +9,7 @@ export type CaptionLine = TextLine & {
   name: ParsedName;
   /** `name.score`, adjusted by what the rest of the page says about the line. */
   nameScore: number;
-  /** Whether another line of the page has the same text. */
+  /** Whether another line of the page has the same name. */
   isRepeated: boolean;
   /** Whether the line is inside a paragraph, where a name is that of somebody else. */
   continuesParagraph: boolean;

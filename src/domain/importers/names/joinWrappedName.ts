@@ -12,12 +12,14 @@ export type JoinedName = { name: ParsedName; lines: CaptionLine[]; isJoinDoubtfu
 export type CaptionStyle = {
   /** In points. The captions' column is at least this wide. */
   maxLineWidth: number;
-  /** How many lines follow a name that is not wrapped, or null if every name may be wrapped. */
+  /** How many lines follow a name that is not wrapped, or null if too few names show it. */
   detailLineCount: number | null;
   /** The size of the first such line relative to the name's, or null if there is none. */
   detailSizeRatio: number | null;
   /** Whether given and family names have a line each. */
   hasOneWordPerLine: boolean;
+  /** Whether names have their lines to themselves. */
+  hasNameOnlyLines: boolean;
   /** Which phrase of a line usually holds the name: 1 for "Hamlet – Ada Okafor". */
   phraseIndex: number;
 };
@@ -31,6 +33,8 @@ const MIN_DISTINCT_SIZE_RATIO = 1.13;
 const MIN_CONTINUATION_SCORE = 0.28;
 /** Allows for the error of a measured width. */
 const FIT_TOLERANCE = 0.95;
+const MIN_NAME_ONLY_SHARE = 0.85;
+const MIN_TYPICAL_NAME_COUNT = 3;
 const MIN_ONE_WORD_SHARE = 0.6;
 
 /** Weights of the evidence for a join. A positive sum joins, and a sum near zero is doubtful. */
@@ -72,16 +76,20 @@ export function detectCaptionStyle(firstLines: CaptionLine[]): CaptionStyle {
   // One caption may have been merged with its neighbor, so the widest counts only by its name.
   const [, secondWidth = 0] = captionWidths.sort((first, second) => second - first);
   const maxLineWidth = Math.max(secondWidth, ...firstLines.map((line) => line.box.w));
-  const unwrappedLines = firstLines.filter((line) => {
+  const shortLines = firstLines.filter((line) => {
     const next = findContinuation(line);
     return !next || wouldNextWordFit(line, next, maxLineWidth);
   });
+  // Wrapping is the exception, so if every name might wrap, the typical one does not.
+  const isTypicalUnwrapped = shortLines.length === 0 && firstLines.length >= MIN_TYPICAL_NAME_COUNT;
+  const unwrappedLines = isTypicalUnwrapped ? firstLines : shortLines;
   const sizeRatios = unwrappedLines.flatMap(({ next, fontSize }) =>
     next ? [next.fontSize / fontSize] : [],
   );
   const lineCounts = unwrappedLines.map((line) => listLinesBelow(line).length);
   return {
     maxLineWidth,
+    hasNameOnlyLines: getShare(firstLines, ({ name }) => name.endsLine) >= MIN_NAME_ONLY_SHARE,
     phraseIndex: getMedian(firstLines.map(({ name }) => name.phraseIndex)),
     detailLineCount: lineCounts.length > 0 ? getMedian(lineCounts) : null,
     detailSizeRatio: sizeRatios.length > 0 ? getMedian(sizeRatios) : null,
@@ -146,5 +154,7 @@ export function joinWrappedName(firstLine: CaptionLine, style: CaptionStyle): Jo
     joined.lines.push(next);
     line = next;
   }
+  // Where other names fill their lines, a name that stops before more words may be cut short.
+  joined.isJoinDoubtful ||= style.hasNameOnlyLines && !joined.name.endsLine && !/[,(|]/.test(text);
   return joined;
 }

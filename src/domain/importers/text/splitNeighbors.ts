@@ -76,7 +76,7 @@ function splitBetweenFaces(words: Word[], faces: Box[]): Word[][] {
 /** Splits a chain of words where it runs from one person's caption into the next. */
 export function splitNeighbors(words: Word[], faces: Box[]): Word[][] {
   if (words.length === 1) return [words];
-  return splitAtWideGaps(words).flatMap((part) =>
-    splitBetweenFaces(part, findSpannedFaces(uniteBoxes(part), faces)),
+  return splitBetweenFaces(words, findSpannedFaces(uniteBoxes(words), faces)).flatMap(
+    splitAtWideGaps,
   );
 }
