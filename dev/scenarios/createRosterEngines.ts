@@ -8,6 +8,9 @@ import type { CacheFiles } from '../engines/CacheFiles';
 import { buildRosterFixture } from '../fakes/buildRosterFixture';
 import { createFixtureEngines, type FixturePage } from '../fakes/createFixtureEngines';
 
+/** Replaces the face detection of one page. */
+export type PageFault = { pageIndex: number; detectFaces: () => Promise<never> };
+
 const PEOPLE_PER_PAGE = 12;
 const LOW_CONFIDENCE = 0.45;
 
@@ -34,10 +37,11 @@ function applyRecognitionFlaws(page: FixturePage, entries: RosterEntry[]): Fixtu
 export function createRosterEngines(
   cache: CacheFiles,
   roster: RosterEntry[],
+  pageFault?: PageFault,
 ): Pick<Services, 'pageRenderer' | 'faceService' | 'textService'> {
   const names = roster.map((entry) => entry.printedName);
   const printedPages = buildRosterFixture(names, { peoplePerPage: PEOPLE_PER_PAGE }).pages;
-  const pageUris = new Set<string>();
+  const pageIndexesByUri = new Map<string, number>();
 
   function getPageEntries(pageIndex: number): RosterEntry[] {
     return roster.slice(pageIndex * PEOPLE_PER_PAGE, (pageIndex + 1) * PEOPLE_PER_PAGE);
@@ -50,7 +54,7 @@ export function createRosterEngines(
       getPageEntries(pageIndex).map((entry) => loadPortrait(entry.personIndex)),
     );
     const uri = cache.createFile(await drawRosterPage(page, portraits, scale, region));
-    pageUris.add(uri);
+    pageIndexesByUri.set(uri, pageIndex);
     return uri;
   }
 
@@ -58,11 +62,13 @@ export function createRosterEngines(
     applyRecognitionFlaws(page, getPageEntries(index)),
   );
   const engines = createFixtureEngines({ pages }, createPageImage);
-  return {
-    ...engines,
-    faceService: {
-      detectFaces: async (imageUri) =>
-        pageUris.has(imageUri) ? engines.faceService.detectFaces(imageUri) : [PHOTO_FACE_RECT],
-    },
-  };
+
+  async function detectFaces(imageUri: string): Promise<Rect[]> {
+    const pageIndex = pageIndexesByUri.get(imageUri);
+    if (pageIndex === undefined) return [PHOTO_FACE_RECT];
+    if (pageIndex === pageFault?.pageIndex) return pageFault.detectFaces();
+    return engines.faceService.detectFaces(imageUri);
+  }
+
+  return { ...engines, faceService: { detectFaces } };
 }

@@ -1,11 +1,10 @@
 import type { MediaPicker } from '@/domain/services/MediaPicker';
-import type { PageRenderer } from '@/domain/services/PageRenderer';
 import type { Services } from '@/domain/services/Services';
 import { createStores } from '@/infrastructure/stores/createStores';
 
 import { createRosterEngines } from './createRosterEngines';
 import { LANDSCAPE_SIZE } from './deckSeeds';
-import { drawPhoto, loadPortrait } from './portraits';
+import { drawPhoto } from './portraits';
 import { UPDATED_BIOLOGY_ROSTER } from './rosterSeeds';
 import { getScenarios, type Scenario } from './scenarios';
 import { seedDecks } from './seedDecks';
@@ -33,9 +32,7 @@ function createPicker(scenario: Scenario, cache: CacheFiles): MediaPicker {
   let hasInterruptedPhoto = scenario.hasInterruptedPhoto;
 
   async function createPhoto(): Promise<string> {
-    return cache.createFile(
-      await drawPhoto(await loadPortrait(PHOTO_PERSON_INDEX), LANDSCAPE_SIZE),
-    );
+    return cache.createFile(await drawPhoto(PHOTO_PERSON_INDEX, LANDSCAPE_SIZE));
   }
 
   return {
@@ -51,18 +48,6 @@ function createPicker(scenario: Scenario, cache: CacheFiles): MediaPicker {
   };
 }
 
-function injectRendererFaults(scenario: Scenario, pageRenderer: PageRenderer): PageRenderer {
-  const { pageFault } = scenario;
-  return {
-    ...pageRenderer,
-    renderPage: (pdfUri, pageIndex, scale, region) =>
-      pageIndex === pageFault?.pageIndex
-        ? pageFault.renderPage()
-        : pageRenderer.renderPage(pdfUri, pageIndex, scale, region),
-    ...scenario.pageRenderer,
-  };
-}
-
 /** Builds the services of the scenario that `query` names, on storage that a reload discards. */
 export async function createScenarioServices(query: URLSearchParams): Promise<Services> {
   const scenario = findScenario(query);
@@ -72,12 +57,12 @@ export async function createScenarioServices(query: URLSearchParams): Promise<Se
   await seedDecks(storage, decks);
   for (const [key, value] of Object.entries(rawRecords)) await storage.writeRecord(key, value);
 
-  const engines = createRosterEngines(storage, roster);
+  const engines = createRosterEngines(storage, roster, scenario.pageFault);
   return {
     ...createPreviewServices({ ...storage, ...scenario.storage }),
     ...createStores({ ...storage, ...scenario.storeStorage }),
     ...engines,
-    pageRenderer: injectRendererFaults(scenario, engines.pageRenderer),
+    pageRenderer: { ...engines.pageRenderer, ...scenario.pageRenderer },
     mediaPicker: createPicker(scenario, storage),
   };
 }

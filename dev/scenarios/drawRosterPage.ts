@@ -6,7 +6,7 @@ import type { FixturePage } from '../fakes/createFixtureEngines';
 /** Returns the square photo around a face of `buildRosterFixture`. */
 function getPhotoRect(face: Rect): Rect {
   const side = face.w * 2;
-  return { x: face.x - side * 0.25, y: face.y - side * 0.2, w: side, h: side };
+  return { x: face.x - side * 0.26, y: face.y - side * 0.26, w: side, h: side };
 }
 
 /** Renders `region` of `page` at `scale` pixels per point, with one portrait per face, in order. */

@@ -41,10 +41,12 @@ export function getPortraitRect({ width, height }: Size): Rect {
   return { x: (width - side) / 2, y: height - side, w: side, h: side };
 }
 
-/** Returns a JPEG of `size` with `portrait` at `getPortraitRect(size)`, on its own background. */
-export function drawPhoto(portrait: ImageBitmap, size: Size): Promise<Blob> {
+/** Returns a JPEG of `size` with the person's portrait at `getPortraitRect(size)`. */
+export async function drawPhoto(personIndex: number, size: Size): Promise<Blob> {
+  const portrait = await loadPortrait(personIndex);
   const context = createCanvasContext(size);
   const { x, y, w, h } = getPortraitRect(size);
+  // The corner pixel extends the portrait's background over the whole photo.
   context.drawImage(portrait, 0, 0, 1, 1, 0, 0, size.width, size.height);
   context.drawImage(portrait, x, y, w, h);
   return context.canvas.convertToBlob({ type: 'image/jpeg' });

@@ -5,6 +5,7 @@ import type { PageRenderer } from '@/domain/services/PageRenderer';
 import { SAMPLE_PEOPLE } from '@/features/decks/samplePeople';
 import { getDeckKey, SCHEMA_VERSION } from '@/infrastructure/stores/storageLayout';
 
+import type { PageFault } from './createRosterEngines';
 import {
   BIOLOGY_DECK,
   type DeckSeed,
@@ -21,8 +22,7 @@ export type Scenario = {
   rawRecords?: Record<string, string>;
   /** The content of the picked PDF. The default is `UPDATED_BIOLOGY_ROSTER`. */
   roster?: RosterEntry[];
-  /** Replaces the rendering of one page. */
-  pageFault?: { pageIndex: number; renderPage: () => Promise<never> };
+  pageFault?: PageFault;
   hasInterruptedPhoto?: boolean;
   /** Replaces methods, after seeding, for the two stores. */
   storeStorage?: Partial<DeviceStorage>;
@@ -79,8 +79,8 @@ export function getScenarios(query: URLSearchParams): Record<string, Scenario> {
     },
     'interrupted-photo': { decks, hasInterruptedPhoto: true },
 
-    review: { roster: FLAWED_ROSTER, pageFault: { pageIndex: 2, renderPage: rejectWithFault } },
-    'import-slow': { pageFault: { pageIndex: 1, renderPage: waitForever } },
+    review: { roster: FLAWED_ROSTER, pageFault: { pageIndex: 2, detectFaces: rejectWithFault } },
+    'import-slow': { pageFault: { pageIndex: 1, detectFaces: waitForever } },
     'import-520': { roster: listRosterEntries(0, 520) },
     'import-low-storage': { storage: { getFreeSpace: async () => 0 } },
     'not-pdf': { storage: { readFileHeader: async () => new TextEncoder().encode('Plain text') } },

@@ -9,13 +9,8 @@ import { SAMPLE_IMAGE_SIZE } from '@/features/decks/samplePeople';
 import { createStores } from '@/infrastructure/stores/createStores';
 
 import type { DeckSeed, PersonSeed } from './deckSeeds';
-import {
-  drawPhoto,
-  getPersonName,
-  getPortraitRect,
-  getSamplePerson,
-  loadPortrait,
-} from './portraits';
+import { drawPhoto, getPersonName, getPortraitRect, getSamplePerson } from './portraits';
+import type { CacheFiles } from '../engines/CacheFiles';
 import type { BrowserStorage } from '../storage/createBrowserStorage';
 
 const THUMBNAIL_BOUNDS: Size = { width: MAX_THUMBNAIL_SIDE, height: MAX_THUMBNAIL_SIDE };
@@ -62,42 +57,47 @@ function buildPerson(deck: Deck, seed: PersonSeed, sortIndex: number): Person {
   };
 }
 
+/** Returns a function that draws each distinct photo once, and returns its cache URI. */
+function createPhotoCache(cache: CacheFiles): (personIndex: number, size: Size) => Promise<string> {
+  const urisByKey = new Map<string, Promise<string>>();
+
+  return (personIndex, size) => {
+    const key = `${getSamplePerson(personIndex).name} ${size.width}x${size.height}`;
+    const uri = urisByKey.get(key) ?? drawPhoto(personIndex, size).then(cache.createFile);
+    urisByKey.set(key, uri);
+    return uri;
+  };
+}
+
 /** Saves `deckSeeds` through a deck store of its own, so the app starts with nothing cached. */
 export async function seedDecks(storage: BrowserStorage, deckSeeds: DeckSeed[]): Promise<void> {
   const { deckStore } = createStores(storage);
-  const photoUris = new Map<string, string>();
+  const getPhotoUri = createPhotoCache(storage);
 
-  async function getPhotoUri(personIndex: number, size: Size): Promise<string> {
-    const key = `${getSamplePerson(personIndex).name} ${size.width}x${size.height}`;
-    const uri =
-      photoUris.get(key) ??
-      storage.createFile(await drawPhoto(await loadPortrait(personIndex), size));
-    photoUris.set(key, uri);
-    return uri;
+  async function createImageCopies(person: Person, personIndex: number): Promise<ImageCopy[]> {
+    const { originalImagePath, originalImageSize, thumbnailPath, crop } = person;
+    const thumbnailSize = crop ? THUMBNAIL_BOUNDS : fitSize(originalImageSize, THUMBNAIL_BOUNDS);
+    return [
+      { path: originalImagePath, sourceUri: await getPhotoUri(personIndex, originalImageSize) },
+      { path: thumbnailPath, sourceUri: await getPhotoUri(personIndex, thumbnailSize) },
+    ];
   }
 
   for (const [deckIndex, deckSeed] of deckSeeds.entries()) {
     const deck = buildDeck(deckSeed, deckIndex);
-    const people: Person[] = [];
-    const imageCopies: ImageCopy[] = [];
-    const missingPaths: string[] = [];
+    const entries = deckSeed.people.map((seed, index) => ({
+      seed,
+      person: buildPerson(deck, seed, index),
+    }));
+    const imageCopies = await Promise.all(
+      entries.map(({ seed, person }) => createImageCopies(person, seed.personIndex)),
+    );
+    const people = entries.map(({ person }) => person);
+    await deckStore.createDeck({ deck, people }, { imageCopies: imageCopies.flat() });
 
-    for (const [sortIndex, seed] of deckSeed.people.entries()) {
-      const person = buildPerson(deck, seed, sortIndex);
-      const { originalImagePath, originalImageSize, thumbnailPath, crop } = person;
-      const thumbnailSize = crop ? THUMBNAIL_BOUNDS : fitSize(originalImageSize, THUMBNAIL_BOUNDS);
-      people.push(person);
-      imageCopies.push(
-        {
-          path: originalImagePath,
-          sourceUri: await getPhotoUri(seed.personIndex, originalImageSize),
-        },
-        { path: thumbnailPath, sourceUri: await getPhotoUri(seed.personIndex, thumbnailSize) },
-      );
-      if (seed.isImageMissing) missingPaths.push(originalImagePath, thumbnailPath);
+    for (const { person } of entries.filter(({ seed }) => seed.isImageMissing)) {
+      await storage.deletePath(person.originalImagePath);
+      await storage.deletePath(person.thumbnailPath);
     }
-
-    await deckStore.createDeck({ deck, people }, { imageCopies });
-    for (const path of missingPaths) await storage.deletePath(path);
   }
 }

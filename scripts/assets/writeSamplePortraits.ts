@@ -1,4 +1,4 @@
-import { mkdir, rm, writeFile } from 'node:fs/promises';
+import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { type Portrait, renderPortrait } from './renderPortrait';
@@ -24,7 +24,7 @@ const PORTRAITS: Portrait[] = [
   },
   { head: 'bangs2', skinTone: 1 },
   { head: 'twists', skinTone: 4, facialHair: 'chin' },
-  { head: 'grayBun', skinTone: 2, hairColor: 'gray', glasses: 'glasses5', face: 'calm' },
+  { head: 'grayBun', skinTone: 2, hairColor: 'gray', glasses: 'glasses2' },
   { head: 'pomp', skinTone: 2, facialHair: 'moustache5' },
   { head: 'long', skinTone: 3, face: 'cute' },
   { head: 'hatBeanie', skinTone: 1, hairColor: 'auburn', facialHair: 'full4' },
@@ -53,7 +53,7 @@ const PORTRAITS: Portrait[] = [
   { head: 'medium1', skinTone: 1, glasses: 'glasses3' },
   { head: 'flatTopLong', skinTone: 4, glasses: 'glasses2' },
   { head: 'mediumBangs', skinTone: 3 },
-  { head: 'noHair2', skinTone: 2, face: 'calm', glasses: 'glasses3' },
+  { head: 'noHair2', skinTone: 2, glasses: 'glasses3' },
   { head: 'dreads1', skinTone: 4 },
   { head: 'short3', skinTone: 1, facialHair: 'moustache7' },
   { head: 'medium3', skinTone: 3, face: 'calm' },
@@ -62,7 +62,6 @@ const PORTRAITS: Portrait[] = [
 ];
 
 export async function writeSamplePortraits(outputDirectory: string): Promise<void> {
-  await rm(outputDirectory, { recursive: true, force: true });
   await mkdir(outputDirectory, { recursive: true });
   for (const [index, portrait] of PORTRAITS.entries()) {
     const image = await renderPortrait(portrait, index, PORTRAIT_SIDE);
