@@ -1,12 +1,8 @@
 import { adjustNameScores } from './names/adjustNameScores';
 import { type CaptionLine, createCaptionLines } from './names/captionLines';
 import type { PageScan } from './pageScan';
-import {
-  type CaptionTable,
-  createCaptionTable,
-  pairFaces,
-  type Pairing,
-} from './pairing/pairFaces';
+import { type CaptionTable, createCaptionTable, type Pairing } from './pairing/pairFaces';
+import { pairPage } from './pairing/pairPage';
 import { readLines } from './text/readLines';
 
 /** What one page shows by itself. `resolveNames` settles the names with the whole document. */
@@ -22,5 +18,5 @@ export function analyzePage(scan: PageScan): PageAnalysis {
   const lines = createCaptionLines(readLines(scan));
   adjustNameScores(lines);
   const captionTable = createCaptionTable(scan.faces, lines);
-  return { scan, lines, captionTable, pairings: pairFaces(captionTable, null) };
+  return { scan, lines, captionTable, pairings: pairPage({ scan, lines, captionTable }, null) };
 }

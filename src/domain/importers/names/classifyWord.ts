@@ -22,6 +22,8 @@ const INITIALS_PATTERN = /^(?:\p{Lu}\.-?)+\p{Lu}?$|^\p{Lu}$/u;
 const LETTERS_PATTERN = /^\p{L}[\p{L}\p{M}'’‘ʻ`.·・-]*$/u;
 /** "al-Mansouri", "d'Arcy" and "deSouza" are names, although they start in lower case. */
 const PREFIXED_NAME_PATTERN = /^\p{Ll}{1,3}[-'’]?\p{Lu}/u;
+/** The rest of an academic title, as in "Dr. med.". */
+const TITLE_ABBREVIATION_PATTERN = /^[\p{Ll}.]+\.$/u;
 const MAX_NICKNAME_WORD_COUNT = 2;
 /** A degree this short is also a name ("Ma", "Do") unless it has periods or two capitals. */
 const MAX_AMBIGUOUS_DEGREE_LENGTH = 3;
@@ -51,6 +53,7 @@ function classifyWord(
   if (enclosedText) return isNickname(enclosedText) ? 'nickname' : 'other';
   if (!LETTERS_PATTERN.test(text)) return 'other';
   if (previousKind && isDegree(text, key, isAmongCapitals)) return 'degree';
+  if (previousKind === 'honorific' && TITLE_ABBREVIATION_PATTERN.test(text)) return 'honorific';
   if (INITIALS_PATTERN.test(text)) return 'initial';
   if (SUFFIXES.has(key)) return 'suffix';
   if (/^\p{Ll}/u.test(text) && !PREFIXED_NAME_PATTERN.test(text)) {

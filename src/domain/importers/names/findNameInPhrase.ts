@@ -10,6 +10,8 @@ export type PhraseName = {
   endsPhrase: boolean;
   /** Whether brackets end the name or directly follow it. */
   hasFinalBrackets: boolean;
+  /** Whether ordinary words follow the name without a separator. */
+  runsIntoText: boolean;
 };
 
 /** By the number of words, not counting particles, suffixes and nicknames. */
@@ -29,7 +31,13 @@ const MAX_LOWERCASE_WORD_COUNT = 3;
 /** A period after fewer letters marks an abbreviation, as in "St.". */
 const FINAL_PERIOD = /(\p{L}{4})\.$/u;
 const NAME_KINDS: WordKind[] = ['name', 'initial', 'particle', 'suffix', 'nickname'];
-const NO_NAME: PhraseName = { words: [], score: 0, endsPhrase: false, hasFinalBrackets: false };
+const NO_NAME: PhraseName = {
+  words: [],
+  score: 0,
+  endsPhrase: false,
+  hasFinalBrackets: false,
+  runsIntoText: false,
+};
 
 export function isCapitals(text: string): boolean {
   return text === text.toUpperCase() && /\p{Lu}.*\p{Lu}/u.test(text);
@@ -107,7 +115,7 @@ function readAsUnlikelyName(words: NameWord[]): PhraseName {
   const isLowercaseName =
     words.length > 1 && words.every(({ kind }) => kind === 'lowercase' || kind === 'particle');
   const score = isLowercaseName ? LOWERCASE_NAME_SCORE : UNLIKELY_NAME_SCORE;
-  return { words, score, endsPhrase: true, hasFinalBrackets: false };
+  return { ...NO_NAME, words, score, endsPhrase: true };
 }
 
 export function findNameInPhrase(phrase: string): PhraseName {
@@ -128,6 +136,7 @@ export function findNameInPhrase(phrase: string): PhraseName {
     words: words.slice(isFormalName ? start - 1 : start, end),
     score,
     endsPhrase: end === words.length,
+    runsIntoText: words[end]?.kind === 'lowercase' || words[end]?.kind === 'common',
     hasFinalBrackets: words.slice(end - 1, end + 1).some(({ text }) => text.startsWith('(')),
   };
 }

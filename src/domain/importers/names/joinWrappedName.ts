@@ -1,6 +1,6 @@
 import { isOneWordName } from './adjustNameScores';
 import { type CaptionLine, getPitch, listLinesBelow } from './captionLines';
-import { countNameWords } from './findNameInPhrase';
+import { countNameWords, isCapitals } from './findNameInPhrase';
 import { type ParsedName, parseName } from './parseName';
 import { getMedian, getShare, getSum } from '../statistics';
 import { getSizeRatio, measureWord, SPACE_WIDTH } from '../text/fontSize';
@@ -18,8 +18,8 @@ export type CaptionStyle = {
   detailSizeRatio: number | null;
   /** Whether given and family names have a line each. */
   hasOneWordPerLine: boolean;
-  /** Whether names have their lines to themselves. */
-  hasNameOnlyLines: boolean;
+  /** Whether names stand apart from other words, as opposed to opening a sentence. */
+  hasSeparateNames: boolean;
   /** Which phrase of a line usually holds the name: 1 for "Hamlet – Ada Okafor". */
   phraseIndex: number;
 };
@@ -33,7 +33,7 @@ const MIN_DISTINCT_SIZE_RATIO = 1.13;
 const MIN_CONTINUATION_SCORE = 0.28;
 /** Allows for the error of a measured width. */
 const FIT_TOLERANCE = 0.95;
-const MIN_NAME_ONLY_SHARE = 0.85;
+const MIN_SEPARATE_NAME_SHARE = 0.85;
 const MIN_TYPICAL_NAME_COUNT = 3;
 const MIN_ONE_WORD_SHARE = 0.6;
 
@@ -50,6 +50,7 @@ const EVIDENCE = {
   sizeOfName: 2,
   sizeOfDetails: -3,
   repeatedText: -2,
+  caseChange: -2,
 };
 const MIN_CERTAIN_EVIDENCE = 1;
 
@@ -89,7 +90,8 @@ export function detectCaptionStyle(firstLines: CaptionLine[]): CaptionStyle {
   const lineCounts = unwrappedLines.map((line) => listLinesBelow(line).length);
   return {
     maxLineWidth,
-    hasNameOnlyLines: getShare(firstLines, ({ name }) => name.endsLine) >= MIN_NAME_ONLY_SHARE,
+    hasSeparateNames:
+      getShare(firstLines, ({ name }) => !name.runsIntoText) >= MIN_SEPARATE_NAME_SHARE,
     phraseIndex: getMedian(firstLines.map(({ name }) => name.phraseIndex)),
     detailLineCount: lineCounts.length > 0 ? getMedian(lineCounts) : null,
     detailSizeRatio: sizeRatios.length > 0 ? getMedian(sizeRatios) : null,
@@ -131,9 +133,17 @@ function weighJoin(
     isOneWordName(next) ? EVIDENCE.oneWordContinuation : 0,
     wouldNextWordFit(line, next, style.maxLineWidth) ? EVIDENCE.nextWordFits : 0,
     weighLineCount(line, style),
+    !isIncomplete && isCapitals(line.text) && !isCapitals(next.text) ? EVIDENCE.caseChange : 0,
     next.isRepeated ? EVIDENCE.repeatedText : 0,
     weighSize(next.fontSize / line.fontSize, style),
   ]);
+}
+
+/** Returns whether the name ends earlier than the style of the other names suggests. */
+function mayBeCutShort({ name, lines }: JoinedName, style: CaptionStyle): boolean {
+  return (
+    (style.hasSeparateNames && name.runsIntoText) || (style.hasOneWordPerLine && lines.length === 1)
+  );
 }
 
 /** Extends the name that starts on `firstLine` over the lines that continue it. */
@@ -154,7 +164,5 @@ export function joinWrappedName(firstLine: CaptionLine, style: CaptionStyle): Jo
     joined.lines.push(next);
     line = next;
   }
-  // Where other names fill their lines, a name that stops before more words may be cut short.
-  joined.isJoinDoubtful ||= style.hasNameOnlyLines && !joined.name.endsLine && !/[,(|]/.test(text);
-  return joined;
+  return { ...joined, isJoinDoubtful: joined.isJoinDoubtful || mayBeCutShort(joined, style) };
 }

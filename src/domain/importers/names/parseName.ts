@@ -14,6 +14,7 @@ export type ParsedName = {
   /** Whether nothing follows the name, so that it can continue on the next line. */
   endsLine: boolean;
   hasFinalBrackets: boolean;
+  runsIntoText: boolean;
   /** Which of the line's phrases holds the name. */
   phraseIndex: number;
 };
@@ -39,6 +40,7 @@ const NO_NAME: ParsedName = {
   score: 0,
   endsLine: false,
   hasFinalBrackets: false,
+  runsIntoText: false,
   phraseIndex: 0,
 };
 
@@ -65,7 +67,7 @@ function getWordsAfterComma(phrase: Phrase, nextPhrase: Phrase | undefined): Nam
 }
 
 function parsePhrase(phrase: Phrase, index: number, phrases: Phrase[]): ParsedName {
-  const { words, hasFinalBrackets } = phrase.name;
+  const { words, hasFinalBrackets, runsIntoText } = phrase.name;
   const wordsAfterComma = getWordsAfterComma(phrase, phrases[index + 1]);
   const lastIndex = wordsAfterComma.length > 0 ? index + 1 : index;
   const isLastPhrase = phrases.slice(lastIndex + 1).every(({ text }) => text === '');
@@ -81,6 +83,7 @@ function parsePhrase(phrase: Phrase, index: number, phrases: Phrase[]): ParsedNa
     score: isLabel ? 0 : score * (index > 0 ? laterFactor : 1),
     endsLine,
     hasFinalBrackets,
+    runsIntoText,
     phraseIndex: index,
   };
 }

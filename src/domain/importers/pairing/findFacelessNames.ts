@@ -68,7 +68,7 @@ export function findFacelessNames(
   const getEdge = findAlignedEdge(pairings);
   const fontSize = getMedian(pairings.map(({ line }) => line.fontSize));
   const lineIndex = getMedian(pairings.map(({ line }) => getLineIndex(line)));
-  const takenStacks = new Set(allPairings.map(({ line }) => getFirstLine(line)));
+  const takenBoxes = new Set(allPairings.map(({ line }) => getFirstLine(line).box));
 
   const isInGrid = ({ box }: CaptionLine): boolean =>
     pairings.some(
@@ -84,7 +84,7 @@ export function findFacelessNames(
 
   const names = lines
     .filter((line) => line.nameScore >= MIN_PLAUSIBLE_SCORE && !line.continuesParagraph)
-    .filter((line) => !takenStacks.has(getFirstLine(line)) && getLineIndex(line) === lineIndex)
+    .filter((line) => !takenBoxes.has(getFirstLine(line).box) && getLineIndex(line) === lineIndex)
     .filter((line) => getSizeRatio(line.fontSize, fontSize) <= MAX_SIZE_RATIO)
     .map((line) => ({ line, expectedFace: predictFace(line), isInGrid: isInGrid(line) }))
     .filter(({ expectedFace }) => isVacant(expectedFace));

@@ -9,7 +9,7 @@ import {
 import { MIN_PLAUSIBLE_SCORE, type NameOption } from './rankNameLines';
 import { type CaptionLine, getFirstLine } from '../names/captionLines';
 import type { Box } from '../pageScan';
-import { findBest, getMean, getSum } from '../statistics';
+import { findBest, getMean, getMedian, getSum } from '../statistics';
 
 /** Faces whose names are printed at the same offset. */
 export type Section = { direction: Direction; options: NameOption[]; score: number };
@@ -31,6 +31,10 @@ const SECTION_COST = 0.15;
 /** The factors for a section in another direction than the first. Few pages mix above and below. */
 const OTHER_DIRECTION_FACTOR = 0.9;
 const OPPOSITE_DIRECTION_FACTOR = 0.65;
+
+/** From this size in points, twice the size makes a section about 15% better. */
+const SMALL_FONT_SIZE = 7;
+const SIZE_EXPONENT = 0.2;
 
 function sampleEvenly<Item>(items: Item[], maxCount: number): Item[] {
   const step = Math.ceil(items.length / maxCount);
@@ -61,6 +65,13 @@ function getDirectionFactor(
   return 1 - step * Math.min(DIRECTIONS.indexOf(direction), DIRECTIONS.indexOf('right'));
 }
 
+/** Names are set larger than the details around them. A lone large line is a heading instead. */
+function getSizeFactor(options: NameOption[]): number {
+  if (options.length < MIN_SUPPORTING_SECTION_SIZE) return 1;
+  const fontSize = getMedian(options.map(({ line }) => line.fontSize));
+  return Math.max(1, fontSize / SMALL_FONT_SIZE) ** SIZE_EXPONENT;
+}
+
 /** Returns the best section in one direction among the faces and stacks that are still free. */
 function findSection(
   table: OptionTable,
@@ -77,7 +88,8 @@ function findSection(
     .map((options) => selectJustified(options, usual))
     .filter((options) => options.length > 0)
     .map((options) => {
-      const score = factor * getSum(options.map((option) => option.score)) - SECTION_COST;
+      const total = getSum(options.map((option) => option.score));
+      const score = factor * getSizeFactor(options) * total - SECTION_COST;
       return { direction, options, score };
     });
   return findBest(sections, ({ score }) => score);

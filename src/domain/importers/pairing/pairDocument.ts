@@ -1,4 +1,5 @@
-import { createCaptionTable, type DocumentLayout, pairFaces } from './pairFaces';
+import { createCaptionTable, type DocumentLayout } from './pairFaces';
+import { pairPage } from './pairPage';
 import { isSameOffset } from './placement';
 import { learnLineStyle } from './rankNameLines';
 import type { PageAnalysis } from '../analyzePage';
@@ -35,7 +36,8 @@ function removeRunningLines(page: PageAnalysis, runningLines: Set<CaptionLine>):
   const lines = page.lines.filter((line) => !runningLines.has(line));
   if (lines.length === page.lines.length) return page;
   const captionTable = createCaptionTable(page.scan.faces, lines);
-  return { ...page, lines, captionTable, pairings: pairFaces(captionTable, null) };
+  const cleanedPage = { ...page, lines, captionTable };
+  return { ...cleanedPage, pairings: pairPage(cleanedPage, null) };
 }
 
 /** Returns the placement that most faces share, or null if no two faces share one. */
@@ -62,5 +64,5 @@ export function pairDocument(analyses: PageAnalysis[]): PageAnalysis[] {
   const runningLines = findRunningLines(analyses);
   const pages = analyses.map((page) => removeRunningLines(page, runningLines));
   const layout = learnLayout(pages);
-  return pages.map((page) => ({ ...page, pairings: pairFaces(page.captionTable, layout) }));
+  return pages.map((page) => ({ ...page, pairings: pairPage(page, layout) }));
 }

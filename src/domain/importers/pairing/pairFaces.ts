@@ -27,6 +27,9 @@ const MIN_RIVAL_PAGE_SHARE = 0.96;
 /** The same, for another line of the caption. */
 const MIN_RIVAL_LINE_SHARE = 0.88;
 
+/** A line that is set unlike the other names is doubtful unless its wording scores this. */
+const MIN_OUT_OF_STYLE_SCORE = 0.9;
+
 function mapDirections<Value>(getValue: (direction: Direction) => Value): Record<Direction, Value> {
   return {
     below: getValue('below'),
@@ -92,7 +95,7 @@ export function pairFaces(captionTable: CaptionTable, layout: DocumentLayout | n
       isDoubtful:
         contestedFaces.has(option.face) ||
         facesWithRivalLine.has(option.face) ||
-        option.line.name.score < MIN_PLAUSIBLE_SCORE ||
+        option.line.nameScore < (option.isInStyle ? MIN_PLAUSIBLE_SCORE : MIN_OUT_OF_STYLE_SCORE) ||
         (isException && !(usual && isSameOffset(option, usual))),
     }));
   });

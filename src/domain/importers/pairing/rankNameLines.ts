@@ -6,7 +6,12 @@ import { getMedian, getSum } from '../statistics';
 import { getSizeRatio } from '../text/fontSize';
 
 /** A possible name of a face. A typical name next to its face scores about 1. */
-export type NameOption = Placement & { score: number; captionLines: CaptionLine[] };
+export type NameOption = Placement & {
+  score: number;
+  /** Whether the line has the index and size of the other captions' names. */
+  isInStyle: boolean;
+  captionLines: CaptionLine[];
+};
 
 /** Which line of a caption holds the name, learned from captions that share a direction. */
 export type LineStyle = {
@@ -24,6 +29,7 @@ const MIN_PROMINENCE = 0.65;
 /** The factors for a line at an index, and of a size, that the other captions' names do not have. */
 const MIN_INDEX_FACTOR = 0.4;
 const MIN_SIZE_FACTOR = 0.6;
+const MIN_IN_STYLE_FACTOR = 0.75;
 /** Measured sizes of the same type differ by up to this ratio. */
 const SIZE_TOLERANCE = 1.1;
 /** The share of the score that one face size of distance costs, along and across the direction. */
@@ -82,9 +88,10 @@ export function rankNameLines(caption: Caption, style: LineStyle): NameOption[] 
   return caption.lines
     .map((line, index) => {
       const placement = { face, line, direction };
-      const score =
-        Math.sqrt(line.nameScore) * getStyleFactor(line, index, style) * getProximity(placement);
-      return { ...placement, score, captionLines: caption.lines };
+      const styleFactor = getStyleFactor(line, index, style);
+      const score = Math.sqrt(line.nameScore) * styleFactor * getProximity(placement);
+      const isInStyle = styleFactor >= MIN_IN_STYLE_FACTOR;
+      return { ...placement, score, isInStyle, captionLines: caption.lines };
     })
     .filter(({ score }) => score > 0)
     .sort((first, second) => second.score - first.score);

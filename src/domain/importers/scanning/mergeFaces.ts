@@ -1,35 +1,13 @@
 import { touchesCutEdge } from './cutEdges';
 import type { Rect } from '../../entities/geometry';
-import {
-  getArea,
-  getCenterY,
-  getFaceSize,
-  getOverlapRatio,
-  intersectBoxes,
-  padBox,
-  toPageBox,
-} from '../boxes';
+import { getArea, getFaceSize, getOverlapRatio, intersectBoxes, padBox, toPageBox } from '../boxes';
+import { groupFaceRows } from '../groupFaceRows';
 import type { Box, PageScan } from '../pageScan';
 
 /** Two boxes that overlap by this share of the smaller one show the same face. */
 const MIN_DUPLICATE_OVERLAP = 0.4;
 /** In face sizes. A face this close to the edge of a tile may be cut by it. */
 const CUT_MARGIN = 0.05;
-/** In face sizes. A face whose center is this close below the previous one continues its row. */
-const MAX_ROW_STEP = 0.7;
-
-function sortByRowAndColumn(faces: Box[]): Box[] {
-  const rows: Box[][] = [];
-  for (const face of [...faces].sort((first, second) => getCenterY(first) - getCenterY(second))) {
-    const row = rows.at(-1);
-    const previous = row?.at(-1);
-    const isSameRow =
-      previous && getCenterY(face) - getCenterY(previous) < MAX_ROW_STEP * getFaceSize(face);
-    if (row && isSameRow) row.push(face);
-    else rows.push([face]);
-  }
-  return rows.flatMap((row) => row.sort((first, second) => first.x - second.x));
-}
 
 /** Adds the faces detected in a render of `region`, except those that are cut or already known. */
 export function mergeFaces(scan: PageScan, region: Box, faceRects: Rect[]): PageScan {
@@ -44,5 +22,5 @@ export function mergeFaces(scan: PageScan, region: Box, faceRects: Rect[]): Page
     const isKnown = faces.some((known) => getOverlapRatio(known, face) >= MIN_DUPLICATE_OVERLAP);
     if (getArea(face) > 0 && !isCut && !isKnown) faces.push(face);
   }
-  return { ...scan, faces: sortByRowAndColumn(faces) };
+  return { ...scan, faces: groupFaceRows(faces).flat() };
 }

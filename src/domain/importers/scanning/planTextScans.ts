@@ -1,12 +1,21 @@
 import { getFirstPassScale, limitRenderScale } from './renderScale';
 import type { PageAnalysis } from '../analyzePage';
-import { getCenterX, getCenterY, getPageBox, intersectBoxes, padBox, uniteBoxes } from '../boxes';
+import {
+  getCenterX,
+  getCenterY,
+  getGapY,
+  getPageBox,
+  intersectBoxes,
+  padBox,
+  uniteBoxes,
+} from '../boxes';
 import { getMinWordConfidence, isReadingDoubtful } from '../confidence';
-import { listLinesBelow } from '../names/captionLines';
+import type { CaptionLine } from '../names/captionLines';
 import type { Box, RenderRequest } from '../pageScan';
 import type { Pairing } from '../pairing/pairFaces';
 import { isSameOffset } from '../pairing/placement';
 import { getMedian, getShare } from '../statistics';
+import { getSizeRatio } from '../text/fontSize';
 
 /** Pixels per em: recognizers need the first, and gain nothing beyond the second. */
 const MIN_EM_PIXELS = 15;
@@ -17,9 +26,9 @@ const MIN_UNREAD_SHARE = { smallPrint: 0.15, anyPrint: 0.6 };
 /** Bounds the extra readings of one page. */
 const MAX_CAPTION_SCAN_COUNT = 16;
 /** In ems: the margin around a caption, for words that the first reading missed. */
-const CAPTION_MARGIN = { x: 2.5, y: 0.7 };
-/** A name can wrap, so the line after it is read too. */
-const FOLLOWING_LINE_COUNT = 1;
+const CAPTION_MARGIN = { x: 2.5, y: 0.6 };
+/** A name can wrap, so the line after it is read too if their sizes are within this ratio. */
+const MAX_WRAP_SIZE_RATIO = 1.2;
 
 /** Returns the faces that have no name or a doubtful one. */
 function findUnreadFaces({ scan, pairings }: PageAnalysis): Box[] {
@@ -46,40 +55,52 @@ export function planSmallPrintScans(analysis: PageAnalysis): RenderRequest[] {
   return isUnread && emPixels < TARGET_EM_PIXELS && scale > firstPassScale ? [{ box, scale }] : [];
 }
 
-/** Returns the area that the captions of `pairings` cover, with each face's center as the origin. */
-function getCaptionArea(pairings: Pairing[]): Box {
-  const boxes = pairings.map(({ face, line }) => {
-    const lines = [line, ...listLinesBelow(line).slice(0, FOLLOWING_LINE_COUNT)];
-    const box = uniteBoxes(lines.map((captionLine) => captionLine.box));
-    return { ...box, x: box.x - getCenterX(face), y: box.y - getCenterY(face) };
-  });
-  return uniteBoxes(boxes);
+function getNameBox({ box, next, fontSize }: CaptionLine): Box {
+  const mayWrap = next && getSizeRatio(next.fontSize, fontSize) <= MAX_WRAP_SIZE_RATIO;
+  return mayWrap ? uniteBoxes([box, next.box]) : box;
+}
+
+/** Returns the area in which `face` has its name if it is placed like any of `models`. */
+function predictNameBox(face: Box, models: Pairing[]): Box {
+  const area = uniteBoxes(
+    models.map((model) => {
+      const box = getNameBox(model.line);
+      return {
+        ...box,
+        x: box.x + getCenterX(face) - getCenterX(model.face),
+        y: box.y + getCenterY(face) - getCenterY(model.face),
+      };
+    }),
+  );
+  // The captions of one row are level, wherever their faces sit in the photos.
+  const rowModels = models.filter((model) => getGapY(model.face, face) < 0);
+  if (rowModels.length === 0) return area;
+  const { y, h } = uniteBoxes(rowModels.map(({ line }) => getNameBox(line)));
+  return { ...area, y, h };
 }
 
 /** Returns a sharp render of each caption that is missing or doubtful. */
 export function planCaptionScans(analysis: PageAnalysis): RenderRequest[] {
   const { scan, pairings } = analysis;
-  const [model] = pairings;
-  if (!model) return [];
-  const usualPairings = pairings.filter((pairing) => isSameOffset(pairing, model));
-  const usualArea = getCaptionArea(usualPairings);
-  const fontSize = getMedian(usualPairings.map(({ line }) => line.fontSize));
+  const certainPairings = pairings.filter(({ isDoubtful }) => !isDoubtful);
+  const [mainPairing] = certainPairings;
+  if (!mainPairing) return [];
 
   return findUnreadFaces(analysis)
     .slice(0, MAX_CAPTION_SCAN_COUNT)
-    .map((face) => {
-      const pairing = pairings.find(
-        (candidate) => candidate.face === face && !candidate.isDoubtful,
+    .flatMap((face) => {
+      const model = certainPairings.find((pairing) => pairing.face === face) ?? mainPairing;
+      const { fontSize } = model.line;
+      // The first reading may have found only a part of the name, so the neighbors set the area.
+      const nameBox = predictNameBox(
+        face,
+        certainPairings.filter((other) => isSameOffset(other, model)),
       );
-      const ownArea = pairing ? getCaptionArea([pairing]) : usualArea;
-      // The first reading may have found only a part of the line.
-      const isUsual = pairing && usualPairings.includes(pairing);
-      const { x, w } = isUsual ? usualArea : ownArea;
-      const area = { ...ownArea, x, w };
-      const box = { ...area, x: area.x + getCenterX(face), y: area.y + getCenterY(face) };
-      const paddedBox = padBox(box, CAPTION_MARGIN.x * fontSize, CAPTION_MARGIN.y * fontSize);
-      return intersectBoxes(paddedBox, getPageBox(scan.pageSize));
-    })
-    .filter((box) => Math.min(box.w, box.h) >= fontSize)
-    .map((box) => ({ box, scale: limitRenderScale(TARGET_EM_PIXELS / fontSize, box) }));
+      const box = intersectBoxes(
+        padBox(nameBox, CAPTION_MARGIN.x * fontSize, CAPTION_MARGIN.y * fontSize),
+        getPageBox(scan.pageSize),
+      );
+      if (Math.min(box.w, box.h) < fontSize) return [];
+      return [{ box, scale: limitRenderScale(TARGET_EM_PIXELS / fontSize, box) }];
+    });
 }

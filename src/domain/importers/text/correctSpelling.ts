@@ -24,6 +24,8 @@ const GARBLED_CHARACTER = /[\ufffd\u0000-\u001f\ue000-\uf8ff]/;
 /** Signs that a text layer has lost or added spaces: "AdaOkafor", "Oka for", "A D A". */
 const SPACING_FAULT = /\p{Ll}{3}\p{Lu}| \p{Ll}|(?:^| )\p{L}(?= |$)/gu;
 
+const CAPITALIZED_WORD = /^\p{Lu}[\p{L}.'’-]*,?$/u;
+
 type Match = { line: TextLine; runs: WordRun[] };
 
 const countMatches = (text: string, pattern: RegExp): number => text.match(pattern)?.length ?? 0;
@@ -83,13 +85,23 @@ function isAmbiguous(run: WordRun, runs: WordRun[]): boolean {
   );
 }
 
-/** Returns whether the run's embedded line continues with a capitalized word that no line took. */
-function hasUnreadNeighbor(run: WordRun, { words }: EmbeddedText, isTaken: boolean[]): boolean {
-  const isUnread = (index: number, runIndex: number): boolean =>
-    !isTaken[index] &&
-    words[index]?.lineIndex === words[runIndex]?.lineIndex &&
-    /^\p{Lu}[\p{L}.'’-]*,?$/u.test(words[index]?.text ?? '');
-  return isUnread(run.start - 1, run.start) || isUnread(run.end, run.end - 1);
+/**
+ * Returns whether a capitalized word that no line took adjoins the run on its embedded line, or,
+ * for a run of one word, ends the line before it.
+ */
+function hasUnreadNeighbor(
+  { start, end }: WordRun,
+  { words }: EmbeddedText,
+  isTaken: boolean[],
+): boolean {
+  const isUnread = (index: number): boolean =>
+    !isTaken[index] && CAPITALIZED_WORD.test(words[index]?.text ?? '');
+  const endsLine = (index: number): boolean =>
+    words[index]?.lineIndex !== words[index + 1]?.lineIndex;
+  return (
+    (isUnread(start - 1) && (!endsLine(start - 1) || end - start === 1)) ||
+    (isUnread(end) && !endsLine(end - 1))
+  );
 }
 
 /** Extends `run` to its whole embedded line, if the rest is a word or two that were not read. */

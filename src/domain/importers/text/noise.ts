@@ -40,7 +40,7 @@ export function trimSymbols(words: Word[]): Word[] {
 export function isPrintedLine({ text, spelling, wordConfidences }: TextLine): boolean {
   if (IDEOGRAPHIC_WORD.test(text)) return true;
   const length = countAlphanumerics(text);
-  if (length < MIN_LINE_LENGTH) return false;
+  if (length < MIN_LINE_LENGTH) return spelling === 'confirmed' && /^\p{Lu}\p{Ll}$/u.test(text);
   if (spelling === 'confirmed') return true;
 
   const wordLengths = text.split(' ').map(countAlphanumerics);

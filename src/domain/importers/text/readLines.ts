@@ -1,5 +1,6 @@
 import { correctSpelling } from './correctSpelling';
 import { createLine, groupWords } from './groupWords';
+import { mergeNameFields } from './mergeNameFields';
 import { isPrintedLine, removeNoiseWords, trimSymbols } from './noise';
 import { splitNeighbors } from './splitNeighbors';
 import type { TextLine } from './textLine';
@@ -12,7 +13,6 @@ export function readLines({ words, faces, embeddedText }: PageScan): TextLine[] 
     .map(trimSymbols)
     .filter((lineWords) => lineWords.length > 0)
     .map(createLine);
-  return correctSpelling(lines, embeddedText)
-    .filter(isPrintedLine)
-    .sort((first, second) => first.box.y - second.box.y);
+  const printedLines = correctSpelling(lines, embeddedText).filter(isPrintedLine);
+  return mergeNameFields(printedLines).sort((first, second) => first.box.y - second.box.y);
 }
