@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
@@ -32,6 +34,8 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  // By default Jest leaves one core idle, which halves the speed of a two-core machine.
+  maxWorkers: Math.min(availableParallelism(), 4),
   // On a cold cache, the first test of a file transforms every route.
   testTimeout: 180_000,
 };

@@ -15,7 +15,7 @@ import {
   pressButton,
   pressControl,
 } from '@test/support/interactions';
-import { launchApp } from '@test/support/launchApp';
+import { launchApp, openDeck } from '@test/support/launchApp';
 import { answerCards, getShownPersonId, openStudy, swipeCard } from '@test/support/studyActions';
 
 afterEach(() => onlineManager.setOnline(true));
@@ -49,8 +49,7 @@ test('3. Edit and exclude in Review', async () => {
 });
 
 test('4. Crop is reversible', async () => {
-  const decks = [buildDeckRecord({ people: [{ crop: null }] })];
-  const services = await launchApp({ url: '/decks/deck-1', decks });
+  const services = await openDeck(buildDeckRecord({ people: [{ crop: null }] }));
   await pressButton(/^Person 1/, 'Crop photo');
   await pinchCrop(0.5);
   await pressButton('Done', 'Save', /^Person 1/, 'Crop photo');
@@ -103,8 +102,7 @@ test('7. Known person falls back after a miss', async () => {
 
 test('8. Reset progress', async () => {
   const people = Array(5).fill({ box: 3, everKnown: true, lastShownAt: 7 });
-  const decks = [buildStudiedRecord({ people, cardCounter: 40 })];
-  const services = await launchApp({ url: '/decks/deck-1', decks });
+  const services = await openDeck(buildStudiedRecord({ people, cardCounter: 40 }));
 
   await pressButton('Reset progress', 'Reset');
 
@@ -115,8 +113,7 @@ test('8. Reset progress', async () => {
 });
 
 test('9. Add from library', async () => {
-  const decks = [buildDeckRecord({ personCount: 0 })];
-  const services = await launchApp({ url: '/decks/deck-1', decks });
+  const services = await openDeck(buildDeckRecord({ personCount: 0 }));
   services.mediaPicker.queuePhoto({ faces: [{ x: 0.2, y: 0.25, w: 0.2, h: 0.15 }] });
 
   await pressButton('Add person', 'Library');
@@ -131,7 +128,7 @@ test('9. Add from library', async () => {
 });
 
 test('10. Camera denied', async () => {
-  const services = await launchApp({ url: '/decks/deck-1', decks: [buildDeckRecord()] });
+  const services = await openDeck(buildDeckRecord());
   services.mediaPicker.denyCamera();
 
   await pressButton('Add person', 'Camera');

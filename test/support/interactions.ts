@@ -70,15 +70,22 @@ export function getImageUri({ props }: ReturnType<typeof screen.getByTestId>): s
   return [props.source].flat()[0].uri;
 }
 
-/** Keeps each later call of a method pending. The returned function lets the calls run. */
-export function suspendCalls<Target extends object>(target: Target, methodName: keyof Target) {
+/** Keeps a method's later calls pending if `isMatch` accepts them, until the result is called. */
+export function suspendCalls<Target extends object>(
+  target: Target,
+  methodName: keyof Target,
+  isMatch: (...parameters: unknown[]) => boolean = () => true,
+) {
   const method = target[methodName] as (...parameters: unknown[]) => unknown;
   let resolveGate = () => {};
   const gate = new Promise<void>((resolve) => {
     resolveGate = resolve;
   });
   Object.assign(target, {
-    [methodName]: (...parameters) => gate.then(() => method(...parameters)),
+    [methodName]: async (...parameters) => {
+      if (isMatch(...parameters)) await gate;
+      return method(...parameters);
+    },
   });
   return async function resumeCalls() {
     resolveGate();

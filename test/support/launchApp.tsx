@@ -1,5 +1,6 @@
 // First, because it registers the mocks that the routes' modules need.
 import { renderRouter } from 'expo-router/testing-library';
+import type { StoreApi } from 'zustand';
 
 import type { DeckRecord } from '@/domain/entities/deck';
 import { useCropRequest } from '@/features/crop/cropRequest';
@@ -12,7 +13,7 @@ import { storeDeck } from '@test/fixtures/storeDeck';
 
 import { waitUntilIdle } from './interactions';
 
-const GLOBAL_STORES = [
+const GLOBAL_STORES: StoreApi<object>[] = [
   useCropRequest,
   useFailedImport,
   useImportRequest,
@@ -39,6 +40,11 @@ export async function launchApp({
   return services;
 }
 
+/** Launches on the Deck detail of `record`. */
+export function openDeck(record: DeckRecord) {
+  return launchApp({ url: `/decks/${record.deck.id}`, decks: [record] });
+}
+
 /** Ends the process without leaving the screen, then launches again on the same device. */
 export function relaunchApp(services: FakeServices, url = '/') {
   terminateApp();
@@ -52,7 +58,7 @@ export function getPathname() {
 function terminateApp() {
   mountedApp?.unmount();
   mountedApp = undefined;
-  for (const store of GLOBAL_STORES) store.setState(store.getInitialState() as never);
+  for (const store of GLOBAL_STORES) store.setState(store.getInitialState());
 }
 
 let consoleSpies: jest.SpyInstance[] = [];

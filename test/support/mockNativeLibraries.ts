@@ -12,3 +12,8 @@ jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated'),
   useReducedMotion: jest.fn(() => false),
 }));
+
+// FlashList's setup gives lists and cells a size, so that a long list renders only its first cells.
+// It also replaces `FlashList` with an export that version 2.0 lacks.
+jest.requireActual('@shopify/flash-list/jestSetup');
+jest.dontMock('@shopify/flash-list');

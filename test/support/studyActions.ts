@@ -3,11 +3,11 @@ import { screen, within } from 'expo-router/testing-library';
 import type { DeckRecord } from '@/domain/entities/deck';
 
 import { fireGesture, getImageUri, pressButton, waitUntilIdle } from './interactions';
-import { launchApp } from './launchApp';
+import { openDeck } from './launchApp';
 
 /** Launches on Deck detail and presses Study, so that Close returns to the deck. */
 export async function openStudy(record: DeckRecord) {
-  const services = await launchApp({ url: `/decks/${record.deck.id}`, decks: [record] });
+  const services = await openDeck(record);
   await pressButton('Study');
   return services;
 }
