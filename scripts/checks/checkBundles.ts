@@ -6,7 +6,6 @@ import { z } from 'zod';
 
 import { runExpoCommand } from './expoCli';
 import { withTemporaryDirectory } from './withTemporaryDirectory';
-import { dependencies } from '../../package.json';
 
 const PLATFORMS = ['ios', 'android'] as const;
 const REQUIRED_SOURCES = [
@@ -34,8 +33,6 @@ const assetSchema = z.object({
   type: z.string(),
   files: z.tuple([z.string()], z.string()),
 });
-
-type Asset = z.infer<typeof assetSchema>;
 
 function readJson(filePath: string): unknown {
   return JSON.parse(readFileSync(filePath, 'utf8'));
@@ -73,21 +70,11 @@ function checkSources(platform: string, bundlePath: string): void {
   console.log(`${platform} bundle: ${formatFileSize(bundlePath)}, ${sources.length} modules`);
 }
 
-/** Returns whether `asset` belongs to a package that only another package depends on. */
-function isTransitiveAsset({ files: [filePath] }: Asset): boolean {
-  const packageName = /.*\/node_modules\/((?:@[^/]+\/)?[^/]+)/.exec(filePath)?.[1];
-  return packageName !== undefined && !(packageName in dependencies);
-}
-
 function checkFonts(assetMapPath: string): void {
   const assets = Object.values(z.record(z.string(), assetSchema).parse(readJson(assetMapPath)));
   const fonts = assets.filter(({ type }) => FONT_TYPES.includes(type));
-  for (const font of fonts) {
-    const origin = isTransitiveAsset(font) ? 'a dependency' : 'the app';
-    console.log(`Font from ${origin}: ${font.name}, ${formatFileSize(font.files[0])}`);
-  }
-  const appFontNames = fonts.filter((font) => !isTransitiveAsset(font)).map(({ name }) => name);
-  assert.deepEqual(appFontNames.sort(), EXPECTED_FONT_NAMES);
+  for (const font of fonts) console.log(`Font: ${font.name}, ${formatFileSize(font.files[0])}`);
+  assert.deepEqual(fonts.map(({ name }) => name).sort(), EXPECTED_FONT_NAMES);
 }
 
 withTemporaryDirectory((outputDirectory) => {
