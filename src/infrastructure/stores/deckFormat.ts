@@ -16,8 +16,15 @@ const compiledRecordSchema = z.compile(deckRecordSchema);
 
 const versionSchema = z.object({ schemaVersion: z.int().positive() });
 
+/**
+ * On iOS, AsyncStorage keeps a value of over 1,024 characters in its own file. If the value shrinks,
+ * the library deletes that file before it writes the new value, and a crash between the two loses
+ * it. Trailing spaces, which JSON ignores, keep every record above that length.
+ */
+const MIN_RECORD_LENGTH = 1025;
+
 export function serializeDeck({ deck, people }: DeckRecord): string {
-  return JSON.stringify({ schemaVersion: SCHEMA_VERSION, deck, people });
+  return JSON.stringify({ schemaVersion: SCHEMA_VERSION, deck, people }).padEnd(MIN_RECORD_LENGTH);
 }
 
 /** A record that names another deck, or an image outside its own directory, is unreadable. */

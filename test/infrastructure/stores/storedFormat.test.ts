@@ -12,6 +12,15 @@ import { buildDeckRecord } from '@test/fixtures/buildDeckRecord';
 import storedData from '@test/fixtures/storedData/schemaVersion1.json';
 import { storeDeck } from '@test/fixtures/storeDeck';
 
+it('stores even an empty deck as more than 1,024 characters, which iOS replaces atomically', async () => {
+  const services = createFakeServices();
+
+  await storeDeck(services, buildDeckRecord({ personCount: 0 }));
+
+  const [storedValue] = services.storage.records.values();
+  expect(storedValue.length).toBeGreaterThan(1024);
+});
+
 // Installed apps hold data in this format, so a schema change adds a fixture and never edits one.
 describe('data stored with schema version 1', () => {
   function launchWithStoredData() {
