@@ -42,5 +42,10 @@ export const people = {
     title: 'Your photo is still here',
     message: 'Your phone closed Byname while the camera was open. Which deck is the photo for?',
     discard: 'Discard photo',
+    confirmation: {
+      title: 'Discard the photo?',
+      message: 'It isn’t in a deck yet.',
+      cancel: 'Choose a deck',
+    },
   },
 };

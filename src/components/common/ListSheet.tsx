@@ -12,6 +12,8 @@ type ListSheetProps<Item> = SheetHeadingProps & {
   renderItem: (item: Item) => ReactElement;
   closeLabel?: string;
   onClose: () => void;
+  /** Called for the scrim, a drag and Android's back button. Default: `onClose`. */
+  onDismiss?: () => void;
 };
 
 /** A bottom sheet with a virtualized list. */
@@ -20,10 +22,11 @@ export function ListSheet<Item>({
   renderItem,
   closeLabel = strings.common.done,
   onClose,
+  onDismiss = onClose,
   ...heading
 }: ListSheetProps<Item>): ReactElement {
   return (
-    <SheetFrame onClose={onClose}>
+    <SheetFrame onClose={onDismiss}>
       <FlatList
         data={items}
         renderItem={({ item }) => renderItem(item)}

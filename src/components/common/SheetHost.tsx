@@ -13,7 +13,8 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
   const isSheetOpen = useOpenSheetCount((count) => count > 0);
   return (
     <>
-      <View className="flex-1" aria-hidden={isSheetOpen}>
+      {/* If this view could be flattened, each sheet would move the native stack to a new parent. */}
+      <View collapsable={false} className="flex-1" aria-hidden={isSheetOpen}>
         {children}
       </View>
       <PortalHost />

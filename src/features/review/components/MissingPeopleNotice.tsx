@@ -31,14 +31,14 @@ export function MissingPeopleNotice({
   ];
   if (targets.length === 0) return null;
 
-  const parts = [];
-  if (unmatchedNames.length > 0) parts.push(text.formatNames(unmatchedNames.length));
+  const lines = [];
+  if (unmatchedNames.length > 0) lines.push(text.formatNames(unmatchedNames.length));
   if (failedPageIndexes.length > 0)
-    parts.push(text.formatPages(failedPageIndexes.map((index) => index + 1)));
+    lines.push(text.formatPages(failedPageIndexes.map((index) => index + 1)));
 
   return (
     <>
-      <NoticeRow icon="warning" tone="warning" parts={parts} onPress={() => setIsOpen(true)} />
+      <NoticeRow icon="warning" tone="warning" lines={lines} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <ListSheet
           title={text.title}

@@ -6,10 +6,10 @@ import { AppText } from '@/components/common/AppText';
 import { type Tone, TONES } from '@/components/common/tones';
 import type { IconRole } from '@/theme/icons';
 
-type NoticeRowProps = { icon: IconRole; tone: Tone; parts: string[]; onPress: () => void };
+type NoticeRowProps = { icon: IconRole; tone: Tone; lines: string[]; onPress: () => void };
 
 /** A short finding above the grid, which opens a sheet with the details. */
-export function NoticeRow({ icon, tone, parts, onPress }: NoticeRowProps): ReactElement {
+export function NoticeRow({ icon, tone, lines, onPress }: NoticeRowProps): ReactElement {
   const { backgroundClass, color } = TONES[tone];
   return (
     <Pressable
@@ -19,7 +19,7 @@ export function NoticeRow({ icon, tone, parts, onPress }: NoticeRowProps): React
     >
       <AppIcon icon={icon} color={color} size={18} />
       <AppText variant="label" color={color} className="flex-1">
-        {parts.join(' · ')}
+        {lines.join('\n')}
       </AppText>
       <AppIcon icon="disclosure" color={color} size={18} />
     </Pressable>

@@ -19,12 +19,12 @@ export function UnlistedPeopleNotice({ store }: { store: ReviewStore }): ReactEl
   if (unlistedPeople.length === 0) return null;
 
   const excludedCount = unlistedPeople.filter(({ id }) => excludedIds.includes(id)).length;
-  const parts = [text.formatNotice(unlistedPeople.length)];
-  if (excludedCount > 0) parts.push(text.formatExcluded(excludedCount));
+  const lines = [text.formatNotice(unlistedPeople.length)];
+  if (excludedCount > 0) lines.push(text.formatExcluded(excludedCount));
 
   return (
     <>
-      <NoticeRow icon="personMissing" tone="accent" parts={parts} onPress={() => setIsOpen(true)} />
+      <NoticeRow icon="personMissing" tone="accent" lines={lines} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <ListSheet
           title={text.title}

@@ -1,5 +1,5 @@
 import { useNavigation } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import type { DeckRecord } from '@/domain/entities/deck';
 import { summarizeSession } from '@/domain/schedulers/sessionSummary';
@@ -56,10 +56,13 @@ export function useStudySession(
     [navigation, session],
   );
 
-  /** An action applies only to the session that the user saw, so a swipe plus a tap counts once. */
+  // Only the first action on a rendered session applies, so a swipe plus a tap counts once.
+  const advancedSessionsRef = useRef(new WeakSet<StudySession>());
   const advanceTo = (nextSession: StudySession, haptic?: HapticKind): void => {
+    if (nextSession === session || advancedSessionsRef.current.has(session)) return;
+    advancedSessionsRef.current.add(session);
     if (haptic && hapticsEnabled) system.playHaptic(haptic);
-    setSession((currentSession) => (currentSession === session ? nextSession : currentSession));
+    setSession(nextSession);
   };
 
   const actions: StudyActions = {
