@@ -133,7 +133,7 @@ export function findNameInPhrase(phrase: string): PhraseName {
     getContextFactor(before, nameWords, words.slice(end));
   if (score < UNLIKELY_NAME_SCORE) return readAsUnlikelyName(words);
   return {
-    words: words.slice(isFormalName ? start - 1 : start, end),
+    words: isFormalName ? [...before.slice(-1), ...nameWords] : nameWords,
     score,
     endsPhrase: end === words.length,
     runsIntoText: words[end]?.kind === 'lowercase' || words[end]?.kind === 'common',

@@ -3,7 +3,7 @@ import { truncateText } from '@/utils/text';
 
 import type { NameWord } from './classifyWord';
 import { countNameWords, isCapitals } from './findNameInPhrase';
-import { normalizeCase } from './normalizeCase';
+import { MAX_INITIALS_LENGTH, normalizeCase } from './normalizeCase';
 import type { ParsedName } from './parseName';
 import { getShare } from '../statistics';
 
@@ -36,6 +36,11 @@ function countLeadingCapitals(words: NameWord[]): number {
   return words[0]?.kind !== 'initial' && words[count]?.kind === 'name' ? count : 0;
 }
 
+/** Two capitals can be initials, as in "AJ Okafor", so they do not show the style. */
+function startsWithCapitalizedFamilyName({ words }: ParsedName): boolean {
+  return joinWords(words.slice(0, countLeadingCapitals(words))).length > MAX_INITIALS_LENGTH;
+}
+
 /** "Okafor, Ada" and "OKAFOR OBI, Ada" cannot be a full name and a role. */
 function startsWithFamilyName({ words, wordsAfterComma }: ParsedName): boolean {
   return (
@@ -50,8 +55,7 @@ export function detectNameStyle(names: ParsedName[]): NameStyle {
     isCommaInverted:
       getShare(fullNames, hasComma) >= MIN_STYLE_SHARE &&
       getShare(fullNames.filter(hasComma), startsWithFamilyName) >= MIN_ONE_WORD_FAMILY_SHARE,
-    isFamilyNameFirst:
-      getShare(fullNames, ({ words }) => countLeadingCapitals(words) > 0) >= MIN_STYLE_SHARE,
+    isFamilyNameFirst: getShare(fullNames, startsWithCapitalizedFamilyName) >= MIN_STYLE_SHARE,
     hasFinalRemarks:
       names.filter(hasFinalBrackets).length >= MIN_REMARK_COUNT &&
       getShare(names, hasFinalBrackets) >= MIN_STYLE_SHARE,

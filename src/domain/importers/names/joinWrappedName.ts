@@ -81,8 +81,8 @@ export function detectCaptionStyle(firstLines: CaptionLine[]): CaptionStyle {
     const next = findContinuation(line);
     return !next || wouldNextWordFit(line, next, maxLineWidth);
   });
-  // Wrapping is the exception, so if every name might wrap, the typical one does not.
-  const isTypicalUnwrapped = shortLines.length === 0 && firstLines.length >= MIN_TYPICAL_NAME_COUNT;
+  // Wrapping is the exception, so if nearly every name might wrap, the typical one does not.
+  const isTypicalUnwrapped = shortLines.length <= 1 && firstLines.length >= MIN_TYPICAL_NAME_COUNT;
   const unwrappedLines = isTypicalUnwrapped ? firstLines : shortLines;
   const sizeRatios = unwrappedLines.flatMap(({ next, fontSize }) =>
     next ? [next.fontSize / fontSize] : [],

@@ -3,17 +3,22 @@ import { isCapitals } from './findNameInPhrase';
 import { PARTICLES } from './vocabulary';
 
 /** Among normal words, capitals this short are initials ("AJ Okafor"). */
-const MAX_INITIALS_LENGTH = 2;
+export const MAX_INITIALS_LENGTH = 2;
 
 function capitalizeWord(text: string): string {
-  return text
-    .toLowerCase()
-    .replace(/i\u0307/g, 'i')
-    .replace(/(?:^|[-\s("“])\p{L}/gu, (start) => start.toUpperCase())
-    .replace(
-      /\b(?:Mc|[ODL]['’])\p{L}/gu,
-      (start) => start.slice(0, -1) + start.slice(-1).toUpperCase(),
-    );
+  return (
+    text
+      .replace(
+        /(\p{L})([\p{L}\p{M}'’]*)/gu,
+        (_, first: string, rest: string) => first + rest.toLowerCase(),
+      )
+      // The Turkish "İ" becomes "i" and a combining dot.
+      .replace(/i\u0307/g, 'i')
+      .replace(
+        /\b(?:Mc|[ODL]['’])\p{L}/gu,
+        (start) => start.slice(0, -1) + start.slice(-1).toUpperCase(),
+      )
+  );
 }
 
 function normalizeWord(word: NameWord, isInnerWord: boolean): string {

@@ -1,8 +1,17 @@
 import { type Direction, getGap, getSideGap, isVertical, type Placement } from './placement';
-import { getBottom, getCenterX, getCenterY, getFaceSize, getGapX, getRight } from '../boxes';
+import {
+  getBottom,
+  getCenterX,
+  getCenterY,
+  getFaceSize,
+  getGapX,
+  getGapY,
+  getRight,
+  uniteBoxes,
+} from '../boxes';
 import { type CaptionLine, getFirstLine } from '../names/captionLines';
 import type { Box } from '../pageScan';
-import { findBest, groupItems } from '../statistics';
+import { findBest, getMedian, groupItems } from '../statistics';
 
 /** The lines on one side of a face, up to the next face. The likeliest position of a name is first. */
 export type Caption = { face: Box; direction: Direction; lines: CaptionLine[] };
@@ -17,6 +26,12 @@ const SIDE_DISTANCE_WEIGHT = 3;
 const PHOTO_CENTER_SHIFT = 0.15;
 /** A name is not printed after more lines than this. */
 const MAX_CAPTION_LINE_COUNT = 6;
+
+/** In face sizes: how far from the usual offset a caption can start, and a stray stack does. */
+const MAX_USUAL_DEVIATION = 0.35;
+const MIN_STRAY_DEVIATION = 0.45;
+
+type Stack = { lines: CaptionLine[]; box: Box };
 
 function isOnSide({ face, line: { box }, direction }: Placement): boolean {
   switch (direction) {
@@ -49,20 +64,43 @@ function getCloseness(placement: Placement): number {
   return -(gap + SIDE_DISTANCE_WEIGHT * sideDistance);
 }
 
-/** Orders stacks from the face outward, and the lines of each stack from top to bottom. */
-function orderLines(lines: CaptionLine[], direction: Direction): CaptionLine[] {
-  if (direction === 'below') return lines;
-  const stacks = [...groupItems(lines, getFirstLine)];
-  if (direction === 'above') return stacks.reverse().flatMap(([, stackLines]) => stackLines);
+/** Splits lines into stacks, ordered from the face outward. Each stack is ordered downward. */
+function listStacks(face: Box, lines: CaptionLine[], direction: Direction): Stack[] {
+  const stacks = [...groupItems(lines, getFirstLine).values()].map((stackLines) => ({
+    lines: stackLines,
+    box: uniteBoxes(stackLines.map(({ box }) => box)),
+  }));
+  if (isVertical(direction)) {
+    const getDistance = ({ box }: Stack): number =>
+      getGapY(face, box) + SIDE_DISTANCE_WEIGHT * Math.max(0, getGapX(face, box));
+    return stacks.sort((first, second) => getDistance(first) - getDistance(second));
+  }
 
   const outwardSign = direction === 'right' ? 1 : -1;
-  return stacks
-    .sort(([first], [second]) =>
-      getGapX(first.box, second.box) < 0
-        ? first.box.y - second.box.y
-        : outwardSign * (first.box.x - second.box.x),
-    )
-    .flatMap(([, stackLines]) => stackLines);
+  return stacks.sort(({ box: first }, { box: second }) =>
+    getGapX(first, second) < 0 ? first.y - second.y : outwardSign * (first.x - second.x),
+  );
+}
+
+/** Returns the distance in points from the face's center down to the top of the stack. */
+const getOffsetY = (face: Box, { box }: Stack): number => box.y - getCenterY(face);
+
+/**
+ * Skips stacks that come before the one at the usual offset, such as a table's header or the
+ * print on a shirt. They would give every later line of the caption the wrong index.
+ */
+function skipStrayStacks(face: Box, stacks: Stack[], usualOffsetY: number): Stack[] {
+  const deviations = stacks.map(
+    (stack) => Math.abs(getOffsetY(face, stack) - usualOffsetY) / getFaceSize(face),
+  );
+  const usualIndex = deviations.findIndex((deviation) => deviation <= MAX_USUAL_DEVIATION);
+  const hasStrayStart = (deviations[0] ?? 0) >= MIN_STRAY_DEVIATION;
+  const isWeaker = getBestScore(stacks[0]) <= getBestScore(stacks[usualIndex]);
+  return hasStrayStart && usualIndex > 0 && isWeaker ? stacks.slice(usualIndex) : stacks;
+}
+
+function getBestScore(stack: Stack | undefined): number {
+  return Math.max(0, ...(stack?.lines ?? []).map(({ nameScore }) => nameScore));
 }
 
 /** Gives each line to the face that it is closest to in `direction`. Returns one caption per face. */
@@ -75,9 +113,18 @@ export function collectCaptions(
     lines.filter((line) => !line.continuesParagraph),
     (line) => findBest(faces, (face) => getCloseness({ face, line, direction })),
   );
-  return faces.map((face) => ({
+  const sides = faces.map((face) => ({
+    face,
+    stacks: listStacks(face, linesByFace.get(face) ?? [], direction),
+  }));
+  const usualOffsetY = getMedian(
+    sides.flatMap(({ face, stacks }) => stacks.slice(0, 1).map((stack) => getOffsetY(face, stack))),
+  );
+  return sides.map(({ face, stacks }) => ({
     face,
     direction,
-    lines: orderLines(linesByFace.get(face) ?? [], direction).slice(0, MAX_CAPTION_LINE_COUNT),
+    lines: skipStrayStacks(face, stacks, usualOffsetY)
+      .flatMap((stack) => stack.lines)
+      .slice(0, MAX_CAPTION_LINE_COUNT),
   }));
 }

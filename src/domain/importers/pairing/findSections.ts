@@ -19,6 +19,8 @@ export type OptionTable = Record<Direction, NameOption[][]>;
 
 /** How many options are tried as the model of a section. It bounds the work on a dense page. */
 const MAX_MODEL_COUNT = 16;
+/** A line with this share of the best line's score wins if only it has the section's offset. */
+const MIN_CONTENDER_SHARE = 0.65;
 /** A section of this many faces supports a name whose wording is unlikely. */
 const MIN_SUPPORTING_SECTION_SIZE = 3;
 /** Each later direction loses this share: little among many faces, and decisively for one. */
@@ -72,6 +74,13 @@ function getSizeFactor(options: NameOption[]): number {
   return Math.max(1, fontSize / SMALL_FONT_SIZE) ** SIZE_EXPONENT;
 }
 
+/** Returns a face's free options that are nearly as good as the best of them. */
+function listContenders(options: NameOption[], taken: Set<Box | CaptionLine>): NameOption[] {
+  const freeOptions = options.filter(({ face, line }) => !taken.has(face) && !taken.has(line));
+  const minScore = MIN_CONTENDER_SHARE * (freeOptions[0]?.score ?? 0);
+  return freeOptions.filter(({ score }) => score >= minScore);
+}
+
 /** Returns the best section in one direction among the faces and stacks that are still free. */
 function findSection(
   table: OptionTable,
@@ -79,12 +88,15 @@ function findSection(
   taken: Set<Box | CaptionLine>,
   usual: Placement | null,
 ): Section | undefined {
-  const bestOptions = table[direction].flatMap(
-    (options) => options.find(({ face, line }) => !taken.has(face) && !taken.has(line)) ?? [],
-  );
+  const optionsByFace = table[direction].map((options) => listContenders(options, taken));
+  const bestOptions = optionsByFace.flatMap((options) => options.slice(0, 1));
   const factor = getDirectionFactor(direction, table[direction].length, usual);
   const sections = sampleEvenly(bestOptions, MAX_MODEL_COUNT)
-    .map((model) => bestOptions.filter((option) => isSameOffset(option, model)))
+    .map((model) =>
+      optionsByFace.flatMap(
+        (options) => options.find((option) => isSameOffset(option, model)) ?? [],
+      ),
+    )
     .map((options) => selectJustified(options, usual))
     .filter((options) => options.length > 0)
     .map((options) => {

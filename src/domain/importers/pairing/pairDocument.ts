@@ -1,7 +1,7 @@
 import { createCaptionTable, type DocumentLayout } from './pairFaces';
 import { pairPage } from './pairPage';
-import { isSameOffset } from './placement';
-import { learnLineStyle } from './rankNameLines';
+import { DIRECTIONS, isSameOffset, type Placement } from './placement';
+import { learnLineStyle, MIN_PLAUSIBLE_SCORE } from './rankNameLines';
 import type { PageAnalysis } from '../analyzePage';
 import { getBottom } from '../boxes';
 import type { CaptionLine } from '../names/captionLines';
@@ -10,19 +10,26 @@ import { getWordKey } from '../text/embeddedText';
 
 /** Headers and footers are within this share of the page's height from its top or bottom. */
 const MARGIN_SHARE = 0.13;
+const MIN_GRID_SIZE = 3;
 /** How many placements are compared to find the usual one. It keeps the work linear. */
 const MAX_SAMPLE_COUNT = 24;
 
-/** Returns the lines in the top and bottom margins whose text repeats there on another page. */
+/** Returns the lines in the page's top and bottom margins, except the names of a grid. */
+function listMarginLines({ scan: { pageSize }, lines, pairings }: PageAnalysis): CaptionLine[] {
+  const gridLines =
+    pairings.length >= MIN_GRID_SIZE
+      ? pairings.filter(({ isDoubtful }) => !isDoubtful).map(({ line }) => line)
+      : [];
+  const margin = MARGIN_SHARE * pageSize.height;
+  return lines
+    .filter(({ box }) => getBottom(box) < margin || box.y > pageSize.height - margin)
+    .filter((line) => !gridLines.includes(line));
+}
+
+/** Returns the margin lines whose text repeats in the margin of another page. */
 function findRunningLines(pages: PageAnalysis[]): Set<CaptionLine> {
-  const marginLines = pages.flatMap(({ scan: { pageIndex, pageSize }, lines }) =>
-    lines
-      .filter(
-        ({ box }) =>
-          getBottom(box) < MARGIN_SHARE * pageSize.height ||
-          box.y > (1 - MARGIN_SHARE) * pageSize.height,
-      )
-      .map((line) => ({ line, pageIndex })),
+  const marginLines = pages.flatMap((page, pageIndex) =>
+    listMarginLines(page).map((line) => ({ line, pageIndex })),
   );
   const groups = [...groupItems(marginLines, ({ line }) => getWordKey(line.text)).values()];
   return new Set(
@@ -40,9 +47,20 @@ function removeRunningLines(page: PageAnalysis, runningLines: Set<CaptionLine>):
   return { ...cleanedPage, pairings: pairPage(cleanedPage, null) };
 }
 
+/** A page that has no pairings may have names that are too far away for it to accept alone. */
+function listPlacements({ pairings, captionTable }: PageAnalysis): Placement[] {
+  if (pairings.length > 0) return pairings;
+  return DIRECTIONS.flatMap((direction) => captionTable[direction]).flatMap(
+    ({ face, direction, lines }) => {
+      const line = lines.find(({ nameScore }) => nameScore >= MIN_PLAUSIBLE_SCORE);
+      return line ? [{ face, line, direction }] : [];
+    },
+  );
+}
+
 /** Returns the placement that most faces share, or null if no two faces share one. */
 function learnLayout(pages: PageAnalysis[]): DocumentLayout | null {
-  const placements = pages.flatMap(({ pairings }) => pairings);
+  const placements = pages.flatMap(listPlacements);
   const step = Math.ceil(placements.length / MAX_SAMPLE_COUNT);
   const groups = placements
     .filter((_, index) => index % step === 0)

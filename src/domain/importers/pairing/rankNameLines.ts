@@ -28,7 +28,11 @@ const EARLIER_NAME_DISCOUNT = 0.28;
 const MIN_PROMINENCE = 0.65;
 /** The factors for a line at an index, and of a size, that the other captions' names do not have. */
 const MIN_INDEX_FACTOR = 0.4;
-const MIN_SIZE_FACTOR = 0.6;
+const MIN_SIZE_FACTOR = 0.5;
+/** A title, degree or label marks a name at any index. */
+const MIN_TITLED_INDEX_FACTOR = 0.72;
+/** Sharpens the small lead that the name's index has when every line looks like a name. */
+const INDEX_EXPONENT = 4;
 const MIN_IN_STYLE_FACTOR = 0.75;
 /** Measured sizes of the same type differ by up to this ratio. */
 const SIZE_TOLERANCE = 1.1;
@@ -73,8 +77,9 @@ export function learnLineStyle(captions: Caption[]): LineStyle {
 function getStyleFactor(line: CaptionLine, index: number, style: LineStyle): number {
   const indexScore = style.indexScores[index] ?? 0;
   const sizeAgreement = SIZE_TOLERANCE / getSizeRatio(line.fontSize, style.fontSize);
+  const minIndexFactor = line.name.score > 1 ? MIN_TITLED_INDEX_FACTOR : MIN_INDEX_FACTOR;
   return (
-    (MIN_INDEX_FACTOR + (1 - MIN_INDEX_FACTOR) * indexScore ** 2) *
+    (minIndexFactor + (1 - minIndexFactor) * indexScore ** INDEX_EXPONENT) *
     Math.max(MIN_SIZE_FACTOR, Math.min(1, sizeAgreement ** 2))
   );
 }
