@@ -2,7 +2,6 @@ import { type Browser, chromium } from '@playwright/test';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
 
 const MACOS_EXECUTABLE_PATHS = [
