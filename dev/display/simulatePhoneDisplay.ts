@@ -1,6 +1,7 @@
 import { Dimensions } from 'react-native';
 
 import './phoneColumn.css';
+import './textInputs.css';
 import { scaleText } from './scaleText';
 
 /** react-native-web reports the whole window and a `fontScale` of 1, and offers no setter. */
