@@ -13,6 +13,7 @@ import {
   padBox,
   uniteBoxes,
 } from './boxes';
+import { type BoxSearch, indexBoxes } from './indexBoxes';
 import type { Box, RenderRequest } from './pageScan';
 import { limitRenderScale } from './scanning/renderScale';
 import { findBest, getMedian } from './statistics';
@@ -62,27 +63,29 @@ function fitCrop(face: Box, original: Box): Box {
   };
 }
 
-function frameFace(face: Box, obstacles: Box[], pageBox: Box): PortraitFrame {
+/** Text, or the head that belongs to `face`. */
+type Obstacle = { box: Box; face?: Box };
+
+function frameFace(face: Box, searchObstacles: BoxSearch<Obstacle>, pageBox: Box): PortraitFrame {
   const [x, y, size] = [getCenterX(face), getCenterY(face), getFaceSize(face)];
   const { side, up, down } = ORIGINAL_REACH;
   const reach = createBox(x - side * size, y - up * size, x + side * size, y + down * size);
   const coreInset = (1 - FACE_CORE_SHARE) / 2;
   const core = padBox(face, -coreInset * face.w, -coreInset * face.h);
-  const original = obstacles.reduce(
-    (frame, obstacle) => cutAway(frame, obstacle, core),
-    intersectBoxes(reach, pageBox),
-  );
+  const original = searchObstacles(reach)
+    .filter((obstacle) => obstacle.face !== face)
+    .reduce((frame, { box }) => cutAway(frame, box, core), intersectBoxes(reach, pageBox));
   return { face, original, crop: fitCrop(face, original) };
 }
 
 /** Frames each face of the page, in order, so that no text and no other face shows. */
 export function framePortraits({ scan, lines }: PageAnalysis): PortraitFrame[] {
-  const textBoxes = lines.map(({ box, fontSize }) => padBox(box, TEXT_MARGIN * fontSize));
-  const headBoxes = scan.faces.map((face) => padBox(face, NEIGHBOR_MARGIN * getFaceSize(face)));
-  return scan.faces.map((face, index) => {
-    const neighborBoxes = headBoxes.filter((_, otherIndex) => otherIndex !== index);
-    return frameFace(face, [...textBoxes, ...neighborBoxes], getPageBox(scan.pageSize));
-  });
+  const obstacles: Obstacle[] = [
+    ...lines.map(({ box, fontSize }) => ({ box: padBox(box, TEXT_MARGIN * fontSize) })),
+    ...scan.faces.map((face) => ({ box: padBox(face, NEIGHBOR_MARGIN * getFaceSize(face)), face })),
+  ];
+  const searchObstacles = indexBoxes(obstacles, ({ box }) => box);
+  return scan.faces.map((face) => frameFace(face, searchObstacles, getPageBox(scan.pageSize)));
 }
 
 /** Returns the one render that all of a page's portraits are cut from. */

@@ -7,11 +7,13 @@ import {
   getGapX,
   getGapY,
   getRight,
+  padBox,
   uniteBoxes,
 } from '../boxes';
+import type { BoxSearch } from '../indexBoxes';
 import { type CaptionLine, getFirstLine } from '../names/captionLines';
 import type { Box } from '../pageScan';
-import { findBest, getMedian, groupItems } from '../statistics';
+import { getMedian, groupItems } from '../statistics';
 
 /** The lines on one side of a face, up to the next face. The likeliest position of a name is first. */
 export type Caption = { face: Box; direction: Direction; lines: CaptionLine[] };
@@ -46,22 +48,43 @@ function isOnSide({ face, line: { box }, direction }: Placement): boolean {
   }
 }
 
-/** Returns how close the line is to the face, or -Infinity if it is outside the search area. */
-function getCloseness(placement: Placement): number {
-  const { face, line, direction } = placement;
-  const faceSize = getFaceSize(face);
-  const sideGap = getSideGap(placement);
-  if (sideGap > MAX_SIDE_GAP * faceSize || !isOnSide(placement)) return -Infinity;
-  const gap = getGap(placement);
-  if (gap > (isVertical(direction) ? MAX_VERTICAL_GAP : MAX_HORIZONTAL_GAP) * faceSize) {
-    return -Infinity;
-  }
+function getSearchArea(face: Box, direction: Direction): Box {
+  const size = getFaceSize(face);
+  return isVertical(direction)
+    ? padBox(face, MAX_SIDE_GAP * size, MAX_VERTICAL_GAP * size)
+    : padBox(face, MAX_HORIZONTAL_GAP * size, MAX_SIDE_GAP * size);
+}
 
+function getDistance(placement: Placement): number {
+  const { face, line, direction } = placement;
   // The start of a long left-aligned line is under its own photo, even if its end is not.
   const sideDistance = isVertical(direction)
-    ? sideGap + Math.abs((line.box.x + getCenterX(line.box)) / 2 - getCenterX(face)) / 2
-    : Math.abs(getCenterY(line.box) - getCenterY(face) - PHOTO_CENTER_SHIFT * faceSize);
-  return -(gap + SIDE_DISTANCE_WEIGHT * sideDistance);
+    ? getSideGap(placement) +
+      Math.abs((line.box.x + getCenterX(line.box)) / 2 - getCenterX(face)) / 2
+    : Math.abs(getCenterY(line.box) - getCenterY(face) - PHOTO_CENTER_SHIFT * getFaceSize(face));
+  return getGap(placement) + SIDE_DISTANCE_WEIGHT * sideDistance;
+}
+
+/** Gives each line to the face that it is closest to in `direction`. Lines stay in their order. */
+function assignLines(
+  faces: Box[],
+  searchLines: BoxSearch<CaptionLine>,
+  direction: Direction,
+): CaptionLine[][] {
+  const owners = new Map<CaptionLine, { face: Box; distance: number }>();
+  const placementsByFace = faces.map((face) =>
+    searchLines(getSearchArea(face, direction))
+      .map((line) => ({ face, line, direction }))
+      .filter(isOnSide),
+  );
+  for (const placement of placementsByFace.flat()) {
+    const distance = getDistance(placement);
+    const { face, line } = placement;
+    if (distance < (owners.get(line)?.distance ?? Infinity)) owners.set(line, { face, distance });
+  }
+  return placementsByFace.map((placements) =>
+    placements.filter(({ face, line }) => owners.get(line)?.face === face).map(({ line }) => line),
+  );
 }
 
 /** Splits lines into stacks, ordered from the face outward. Each stack is ordered downward. */
@@ -71,9 +94,9 @@ function listStacks(face: Box, lines: CaptionLine[], direction: Direction): Stac
     box: uniteBoxes(stackLines.map(({ box }) => box)),
   }));
   if (isVertical(direction)) {
-    const getDistance = ({ box }: Stack): number =>
+    const getStackDistance = ({ box }: Stack): number =>
       getGapY(face, box) + SIDE_DISTANCE_WEIGHT * Math.max(0, getGapX(face, box));
-    return stacks.sort((first, second) => getDistance(first) - getDistance(second));
+    return stacks.sort((first, second) => getStackDistance(first) - getStackDistance(second));
   }
 
   const outwardSign = direction === 'right' ? 1 : -1;
@@ -103,19 +126,16 @@ function getBestScore(stack: Stack | undefined): number {
   return Math.max(0, ...(stack?.lines ?? []).map(({ nameScore }) => nameScore));
 }
 
-/** Gives each line to the face that it is closest to in `direction`. Returns one caption per face. */
+/** Returns one caption per face. Each line is in at most one of them. */
 export function collectCaptions(
   faces: Box[],
-  lines: CaptionLine[],
+  searchLines: BoxSearch<CaptionLine>,
   direction: Direction,
 ): Caption[] {
-  const linesByFace = groupItems(
-    lines.filter((line) => !line.continuesParagraph),
-    (line) => findBest(faces, (face) => getCloseness({ face, line, direction })),
-  );
-  const sides = faces.map((face) => ({
+  const linesByFace = assignLines(faces, searchLines, direction);
+  const sides = faces.map((face, index) => ({
     face,
-    stacks: listStacks(face, linesByFace.get(face) ?? [], direction),
+    stacks: listStacks(face, linesByFace[index] ?? [], direction),
   }));
   const usualOffsetY = getMedian(
     sides.flatMap(({ face, stacks }) => stacks.slice(0, 1).map((stack) => getOffsetY(face, stack))),

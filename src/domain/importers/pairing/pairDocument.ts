@@ -1,4 +1,4 @@
-import { createCaptionTable, type DocumentLayout } from './pairFaces';
+import { type DocumentLayout, filterCaptionTable } from './pairFaces';
 import { pairPage } from './pairPage';
 import { DIRECTIONS, isSameOffset, type Placement } from './placement';
 import { learnLineStyle, MIN_PLAUSIBLE_SCORE } from './rankNameLines';
@@ -40,11 +40,13 @@ function findRunningLines(pages: PageAnalysis[]): Set<CaptionLine> {
 }
 
 function removeRunningLines(page: PageAnalysis, runningLines: Set<CaptionLine>): PageAnalysis {
-  const lines = page.lines.filter((line) => !runningLines.has(line));
-  if (lines.length === page.lines.length) return page;
-  const captionTable = createCaptionTable(page.scan.faces, lines);
-  const cleanedPage = { ...page, lines, captionTable };
-  return { ...cleanedPage, pairings: pairPage(cleanedPage, null) };
+  const isKept = (line: CaptionLine): boolean => !runningLines.has(line);
+  return {
+    ...page,
+    lines: page.lines.filter(isKept),
+    captionTable: filterCaptionTable(page.captionTable, isKept),
+    pairings: page.pairings.filter(({ line }) => isKept(line)),
+  };
 }
 
 /** A page that has no pairings may have names that are too far away for it to accept alone. */

@@ -8,6 +8,7 @@ import {
   type NameOption,
   rankNameLines,
 } from './rankNameLines';
+import { indexBoxes } from '../indexBoxes';
 import { type CaptionLine, getFirstLine } from '../names/captionLines';
 import type { Box } from '../pageScan';
 import { findBest, getSum } from '../statistics';
@@ -44,7 +45,20 @@ const listOptions = (sections: Section[]): NameOption[] =>
   sections.flatMap(({ options }) => options);
 
 export function createCaptionTable(faces: Box[], lines: CaptionLine[]): CaptionTable {
-  return mapDirections((direction) => collectCaptions(faces, lines, direction));
+  const searchLines = indexBoxes(
+    lines.filter((line) => !line.continuesParagraph),
+    ({ box }) => box,
+  );
+  return mapDirections((direction) => collectCaptions(faces, searchLines, direction));
+}
+
+export function filterCaptionTable(
+  table: CaptionTable,
+  predicate: (line: CaptionLine) => boolean,
+): CaptionTable {
+  return mapDirections((direction) =>
+    table[direction].map((caption) => ({ ...caption, lines: caption.lines.filter(predicate) })),
+  );
 }
 
 function rankOptions(captionTable: CaptionTable, layout: DocumentLayout | null): OptionTable {

@@ -1,6 +1,7 @@
 import { touchesCutEdge } from './cutEdges';
 import type { RecognizedWord } from '../../services/TextService';
 import { getArea, getOverlapRatio, padBox, toPageBox } from '../boxes';
+import { indexBoxes } from '../indexBoxes';
 import type { Box, PageScan, Word } from '../pageScan';
 import { getMean } from '../statistics';
 
@@ -11,13 +12,11 @@ const CUT_MARGIN = { x: 1, y: 0.2 };
 /** A later reading is from a sharper render, so it wins unless it is this much less confident. */
 const CONFIDENCE_ALLOWANCE = 0.1;
 
-function isSamePrint(first: Word, second: Word): boolean {
-  return getOverlapRatio(first, second) >= MIN_DUPLICATE_OVERLAP;
-}
-
 /** Adds the words read from a render of `region`. Of two readings, the more confident one stays. */
 export function mergeWords(scan: PageScan, region: Box, words: RecognizedWord[]): PageScan {
-  const knownWords = scan.words.filter((word) => getOverlapRatio(word, region) > 0);
+  const searchWords = indexBoxes(scan.words, (word) => word);
+  const findRivals = (word: Word): Word[] =>
+    searchWords(word).filter((known) => getOverlapRatio(known, word) >= MIN_DUPLICATE_OVERLAP);
   const addedWords = words
     .map((word) => ({ ...word, ...toPageBox(word, region), text: word.text.trim() }))
     .filter((word) => word.text !== '' && getArea(word) > 0)
@@ -26,13 +25,10 @@ export function mergeWords(scan: PageScan, region: Box, words: RecognizedWord[])
       return !touchesCutEdge(paddedBox, region, scan.pageSize);
     })
     .filter((word) => {
-      const rivals = knownWords.filter((known) => isSamePrint(known, word));
-      const rivalConfidence = getMean(rivals.map((rival) => rival.confidence));
+      const rivalConfidence = getMean(findRivals(word).map((rival) => rival.confidence));
       return word.confidence + CONFIDENCE_ALLOWANCE >= rivalConfidence;
     });
-  const replacedWords = new Set(
-    knownWords.filter((known) => addedWords.some((word) => isSamePrint(known, word))),
-  );
+  const replacedWords = new Set(addedWords.flatMap(findRivals));
   return {
     ...scan,
     words: [...scan.words.filter((word) => !replacedWords.has(word)), ...addedWords],

@@ -1,5 +1,6 @@
 import type { TextLine } from './textLine';
 import { containsCenter, padBox } from '../boxes';
+import { indexBoxes } from '../indexBoxes';
 import type { Box, Word } from '../pageScan';
 import { getMean } from '../statistics';
 
@@ -21,12 +22,15 @@ function countAlphanumerics(text: string): number {
 
 /** Removes words on faces, and short words that the recognizer doubts. */
 export function removeNoiseWords(words: Word[], faces: Box[]): Word[] {
-  const faceCores = faces.map((face) => padBox(face, -FACE_MARGIN * face.w, -FACE_MARGIN * face.h));
+  const searchCores = indexBoxes(
+    faces.map((face) => padBox(face, -FACE_MARGIN * face.w, -FACE_MARGIN * face.h)),
+    (core) => core,
+  );
   return words.filter(
     (word) =>
       (word.confidence >= MIN_SHORT_WORD_CONFIDENCE ||
         countAlphanumerics(word.text) > MAX_NOISE_LENGTH) &&
-      !faceCores.some((core) => containsCenter(core, word)),
+      !searchCores(word).some((core) => containsCenter(core, word)),
   );
 }
 

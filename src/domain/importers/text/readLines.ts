@@ -8,8 +8,7 @@ import type { PageScan } from '../pageScan';
 
 /** Returns the page's printed lines from top to bottom, with their spelling corrected. */
 export function readLines({ words, faces, embeddedText }: PageScan): TextLine[] {
-  const lines = groupWords(removeNoiseWords(words, faces))
-    .flatMap((chain) => splitNeighbors(chain, faces))
+  const lines = splitNeighbors(groupWords(removeNoiseWords(words, faces)), faces)
     .map(trimSymbols)
     .filter((lineWords) => lineWords.length > 0)
     .map(createLine);

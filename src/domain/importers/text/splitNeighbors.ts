@@ -1,5 +1,6 @@
 import { estimateFontSize, SPACE_WIDTH } from './fontSize';
-import { getCenterX, getFaceSize, getGapX, getGapY, getRight, uniteBoxes } from '../boxes';
+import { getCenterX, getFaceSize, getGapX, getGapY, getRight, padBox, uniteBoxes } from '../boxes';
+import { type BoxSearch, indexBoxes } from '../indexBoxes';
 import type { Box, Word } from '../pageScan';
 import { findBest, getMedian } from '../statistics';
 
@@ -32,11 +33,8 @@ function getUsualSpace(gaps: Gap[]): number {
 }
 
 /** Returns the nearest row of faces directly above or below `line`, from left to right. */
-function findSpannedFaces(line: Box, faces: Box[]): Box[] {
-  const nearFaces = faces.filter(
-    (face) =>
-      getGapX(face, line) < 0 && getGapY(face, line) < MAX_FACE_DISTANCE * getFaceSize(face),
-  );
+function findSpannedFaces(line: Box, searchFaces: BoxSearch<Box>): Box[] {
+  const nearFaces = searchFaces(line);
   const nearestFace = findBest(nearFaces, (face) => -getGapY(face, line));
   return nearFaces
     .filter((face) => nearestFace && getGapY(face, nearestFace) < 0)
@@ -73,10 +71,12 @@ function splitBetweenFaces(words: Word[], faces: Box[]): Word[][] {
     : splitBetweenFaces(words, faces.slice(1));
 }
 
-/** Splits a chain of words where it runs from one person's caption into the next. */
-export function splitNeighbors(words: Word[], faces: Box[]): Word[][] {
-  if (words.length === 1) return [words];
-  return splitBetweenFaces(words, findSpannedFaces(uniteBoxes(words), faces)).flatMap(
-    splitAtWideGaps,
+/** Splits each chain of words where it runs from one person's caption into the next. */
+export function splitNeighbors(chains: Word[][], faces: Box[]): Word[][] {
+  const searchFaces = indexBoxes(faces, (face) =>
+    padBox(face, 0, MAX_FACE_DISTANCE * getFaceSize(face)),
   );
+  return chains
+    .flatMap((words) => splitBetweenFaces(words, findSpannedFaces(uniteBoxes(words), searchFaces)))
+    .flatMap(splitAtWideGaps);
 }
