@@ -9,6 +9,7 @@ import {
   doublePressButton,
   enterText,
   getButton,
+  getFocusedLabels,
   getHeading,
   pressButton,
   pressControl,
@@ -79,14 +80,11 @@ describe('a name', () => {
 
   it('passes the focus to the next name on the next key', async () => {
     await openReview(flawedRoster);
-    const field = screen.getByLabelText('Name of face 1');
-    // React Native's TextInput mock shares one `focus` function among its instances.
-    const focus = jest.mocked(field.parent?.instance.focus).mockClear();
 
-    fireEvent(field, 'submitEditing');
+    fireEvent(screen.getByLabelText('Name of face 1'), 'submitEditing');
     await waitUntilIdle();
 
-    expect(focus.mock.contexts.map(({ props }) => props['aria-label'])).toEqual(['Name of face 2']);
+    expect(getFocusedLabels()).toEqual(['Name of face 2']);
   });
 
   it('renders no other cell on a keystroke', async () => {
@@ -130,6 +128,14 @@ describe('Show on page', () => {
     await pressButton('Show on page: Bruno Silva', 'Name is right');
 
     expect(getFilter('To check 0')).toBeOnTheScreen();
+  });
+
+  it('leads to the name field', async () => {
+    await openReview(flawedRoster);
+
+    await pressButton('Show on page: Bruno Silva', 'Edit name');
+
+    expect(getFocusedLabels()).toEqual(['Name of face 2']);
   });
 
   it('reports a page that cannot be rendered', async () => {

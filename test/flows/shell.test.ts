@@ -146,6 +146,15 @@ describe('a photo that was taken while the system closed the app', () => {
     expect(screen.queryByText('Your photo is still here')).toBeNull();
   });
 
+  it('is kept, with a question, when the sheet is dismissed', async () => {
+    const { storage } = await launchWithPhoto();
+
+    await pressButton('Dismiss');
+
+    expect(getHeading('Discard the photo?')).toBeOnTheScreen();
+    expect(storage.listCacheFiles()).toHaveLength(1);
+  });
+
   it('is deleted when the user discards it', async () => {
     const { storage } = await launchWithPhoto();
 

@@ -1,9 +1,10 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { buildDeckRecord, buildStudiedRecord } from '@test/fixtures/buildDeckRecord';
 import { readStoredDeck, readStoredPeople } from '@test/fixtures/storeDeck';
 import { failRecordWrites } from '@test/support/failRecordWrites';
 import {
+  advanceTime,
   enterText,
   getButton,
   getHeading,
@@ -64,6 +65,16 @@ describe('Add Face', () => {
     await answerCards('Right');
 
     expect(screen.getByHintText('You’re ready for a new face')).toBe(getButton('Add Face'));
+    expect(screen.getByText('3 in play')).toBeOnTheScreen();
+  });
+
+  it('ignores the second tap of a double tap on Study', async () => {
+    await openDeck(record);
+
+    fireEvent.press(getButton('Study'));
+    await advanceTime(0);
+    await pressButton('Add Face');
+
     expect(screen.getByText('3 in play')).toBeOnTheScreen();
   });
 });

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { TextInput } from 'react-native';
 import { type GestureType, State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -63,6 +64,13 @@ export function fireGesture(testId: string, events: object[]) {
     ...activeEvents.map((event) => ({ ...event, state: State.ACTIVE })),
     { ...events.at(-1), state: State.END },
   ]);
+}
+
+/** Returns the label of each field that was given the focus in this test, in order. */
+export function getFocusedLabels(): string[] {
+  // The instances of React Native's TextInput mock share one `focus` function.
+  const { contexts } = jest.mocked(TextInput.prototype.focus).mock;
+  return contexts.map((input) => (input as TextInput).props['aria-label'] ?? '');
 }
 
 /** Returns the URI that an image element shows. */

@@ -64,6 +64,7 @@ function terminateApp() {
 let consoleSpies: jest.SpyInstance[] = [];
 
 beforeEach(() => {
+  jest.clearAllMocks();
   consoleSpies = [jest.spyOn(console, 'error'), jest.spyOn(console, 'warn')];
 });
 

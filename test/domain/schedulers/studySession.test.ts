@@ -98,9 +98,10 @@ it('at least triples the share of cards of a known person after a miss', () => {
 
   function countCards(isCorrect: boolean) {
     const answeredRecord = revealAndAnswer(session, isCorrect).record;
-    const neutralRecord = patchPerson(answeredRecord, personId!, () => ({ lastShownAt: null }));
+    // Without `lastShownAt`, the no-repeat rule does not keep the person out of the first draw.
+    const drawRecord = patchPerson(answeredRecord, personId!, () => ({ lastShownAt: null }));
     return Array.from({ length: 1_000 }, (_, seed) =>
-      startSeededSession(neutralRecord, 'learn', seed),
+      startSeededSession(drawRecord, 'learn', seed),
     ).filter(({ card }) => card?.personId === personId).length;
   }
 
