@@ -28,7 +28,7 @@ export function StatusMessage({
   const isLargeText = useIsLargeText();
   return (
     <ScrollView contentContainerClassName="grow items-center justify-center gap-2 p-6">
-      <IconTile icon={icon} tone={tone} isLarge />
+      {!isLargeText && <IconTile icon={icon} tone={tone} isLarge />}
       <AppText
         role="heading"
         variant={isLargeText ? 'heading' : 'title'}
@@ -36,7 +36,11 @@ export function StatusMessage({
       >
         {title}
       </AppText>
-      <AppText color="foregroundMuted" className="text-center">
+      <AppText
+        variant={isLargeText ? 'detail' : 'body'}
+        color="foregroundMuted"
+        className="text-center"
+      >
         {message}
       </AppText>
       <View className="mt-4 gap-3 self-stretch">{children}</View>

@@ -34,7 +34,7 @@ export function TopBar({
       <View className="flex-1">
         {children}
         {title !== undefined && (
-          <AppText role="heading" variant={isLargeText ? 'label' : 'heading'} numberOfLines={2}>
+          <AppText role="heading" variant={isLargeText ? 'label' : 'heading'}>
             {title}
           </AppText>
         )}

@@ -51,8 +51,11 @@ export function useCropGesture(
     .maxPointers(1)
     .minDistance(1)
     .onBegin(({ x, y }) => {
-      const currentSquare = square.get() ?? restingSquare;
-      draggedCorner.set(findCorner(currentSquare, x - margin, y - margin, CORNER_TOUCH_RADIUS));
+      // While the whole image is shown, the handles are on its corners: it is tested as a square.
+      const currentSquare = square.get();
+      const stretch = currentSquare ? 1 : width / height;
+      const frame = currentSquare ?? { x: 0, y: 0, side: width };
+      draggedCorner.set(findCorner(frame, x - margin, (y - margin) * stretch, CORNER_TOUCH_RADIUS));
     })
     .onChange(({ changeX, changeY }) => {
       const currentSquare = square.get() ?? restingSquare;

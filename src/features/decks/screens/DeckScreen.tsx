@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { ActionButton } from '@/components/common/ActionButton';
+import { AppText } from '@/components/common/AppText';
 import { ButtonRow } from '@/components/common/ButtonRow';
 import { OptionRow } from '@/components/common/OptionRow';
 import { RoundButton } from '@/components/common/RoundButton';
@@ -29,6 +30,7 @@ export function DeckScreen(): ReactElement {
 
 function DeckContent({ record }: { record: DeckRecord }): ReactElement {
   const { deck, people } = record;
+  const isEmpty = people.length === 0;
   const isLargeText = useIsLargeText();
   const closeScreen = useCloseScreen();
   const startImport = useStartImport();
@@ -36,7 +38,7 @@ function DeckContent({ record }: { record: DeckRecord }): ReactElement {
 
   const addPersonButton = (
     <ActionButton
-      variant={people.length === 0 ? 'filled' : 'outlined'}
+      variant={isEmpty ? 'filled' : 'outlined'}
       icon="addPerson"
       label={strings.deck.addPerson}
       onPress={() => router.navigate(getAddPersonHref(deck.id))}
@@ -44,17 +46,18 @@ function DeckContent({ record }: { record: DeckRecord }): ReactElement {
   );
   const studyButton = (
     <ActionButton
-      variant={people.length === 0 ? 'outlined' : 'filled'}
+      variant={isEmpty ? 'outlined' : 'filled'}
       icon="study"
       label={strings.deck.study}
       onPress={() => router.navigate(getStudyHref(deck.id))}
     />
   );
+  const mainButton = isEmpty ? addPersonButton : studyButton;
 
   return (
     <ScreenFrame>
       <TopBar
-        title={deck.name}
+        title={isLargeText ? undefined : deck.name}
         subtitle={strings.common.formatPeople(people.length)}
         trailing={
           <RoundButton
@@ -64,9 +67,8 @@ function DeckContent({ record }: { record: DeckRecord }): ReactElement {
           />
         }
       />
-      {people.length === 0 ? (
+      {isEmpty ? (
         <StatusMessage icon="people" {...strings.deck.empty}>
-          {isLargeText && addPersonButton}
           <ActionButton
             variant="link"
             icon="importPdf"
@@ -76,13 +78,19 @@ function DeckContent({ record }: { record: DeckRecord }): ReactElement {
         </StatusMessage>
       ) : (
         <PeopleList people={people}>
+          {/* A long name would fill the fixed top bar, so at large text sizes it scrolls. */}
+          {isLargeText && (
+            <AppText role="heading" variant="heading">
+              {deck.name}
+            </AppText>
+          )}
           <MasteryCard record={record} />
           {isLargeText && <View>{addPersonButton}</View>}
         </PeopleList>
       )}
       <ScreenFooter>
         {isLargeText ? (
-          studyButton
+          mainButton
         ) : (
           <ButtonRow>
             {addPersonButton}

@@ -24,7 +24,7 @@ export function ImportProgressView({ fileName, progress }: ImportProgressViewPro
   const closeScreen = useCloseScreen();
   const isLargeText = useIsLargeText();
   const { width, height } = useWindowDimensions();
-  const previewSize = { width: width * 0.8, height: height * (isLargeText ? 0.2 : 0.44) };
+  const previewSize = { width: width * 0.8, height: height * (isLargeText ? 0.14 : 0.44) };
   const text = strings.importing;
   // The page that is being read counts as half done.
   const fraction = progress ? Math.min((progress.pageIndex + 0.5) / progress.pageCount, 1) : 0;
@@ -32,7 +32,7 @@ export function ImportProgressView({ fileName, progress }: ImportProgressViewPro
   return (
     <ScreenFrame>
       <TopBar exit="close" title={text.title} subtitle={fileName} />
-      <ScrollView contentContainerClassName="grow items-center justify-center gap-5 p-4">
+      <ScrollView contentContainerClassName="grow items-center justify-center gap-4 px-4 py-2">
         <View className="justify-center" style={{ height: previewSize.height }}>
           {progress?.preview ? (
             <PageImage

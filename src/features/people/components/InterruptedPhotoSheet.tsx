@@ -27,7 +27,13 @@ export function InterruptedPhotoSheet({ records }: { records: DeckRecord[] }): R
     void clearTemporaryFiles(services);
   };
   if (isConfirming) {
-    return <DiscardSheet text={text.confirmation} onDiscard={discardPhoto} onClose={() => setIsConfirming(false)} />;
+    return (
+      <DiscardSheet
+        text={text.confirmation}
+        onDiscard={discardPhoto}
+        onClose={() => setIsConfirming(false)}
+      />
+    );
   }
   return (
     <ListSheet

@@ -34,6 +34,7 @@ export type PersonFormValues = z.output<typeof formSchema>;
 type PersonFormProps = {
   initialValues: z.input<typeof formSchema>;
   saveAction: WriteAction<PersonFormValues>;
+  learnNextRow?: ReactNode;
   canExclude?: boolean;
   /** Closes the screen without asking about unsaved changes. */
   isDeleted?: boolean;
@@ -45,6 +46,7 @@ type PersonFormProps = {
 export function PersonForm({
   initialValues,
   saveAction,
+  learnNextRow,
   canExclude = false,
   isDeleted = false,
   children,
@@ -65,7 +67,7 @@ export function PersonForm({
   return (
     <>
       <FormScrollView>
-        <View className="gap-4 px-4 pb-4 pt-1">
+        <View className="gap-3 px-4 pb-4 pt-1">
           <Controller
             control={control}
             name="photo"
@@ -90,6 +92,7 @@ export function PersonForm({
             label={strings.people.noteLabel}
             placeholder={strings.people.notePlaceholder}
           />
+          {learnNextRow}
           {canExclude && (
             <Controller
               control={control}

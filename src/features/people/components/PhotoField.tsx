@@ -43,7 +43,7 @@ export function PhotoField({ photo, onChange, errorMessage }: PhotoFieldProps): 
         aria-label={photo ? strings.people.cropPhoto : strings.people.choosePhoto}
         disabled={picker.isLoading}
         onPress={cropOrPick}
-        className="w-[216px] self-center active:opacity-80"
+        className="w-[200px] self-center active:opacity-80"
       >
         {photo && !picker.isLoading ? (
           <>

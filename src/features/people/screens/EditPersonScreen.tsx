@@ -74,10 +74,10 @@ function EditPersonForm({ record, person }: { record: DeckRecord; person: Person
     <PersonForm
       initialValues={{ photo: storedPhoto, name, note, excluded }}
       saveAction={saveAction}
+      learnNextRow={<LearnNextRow record={record} personId={person.id} />}
       canExclude
       isDeleted={deletion === 'done'}
     >
-      <LearnNextRow record={record} personId={person.id} />
       <ActionButton
         variant="destructiveLink"
         icon="delete"

@@ -6,6 +6,7 @@ import { ConfirmSheet } from '@/components/common/ConfirmSheet';
 import { Sheet } from '@/components/common/Sheet';
 import { isSaved } from '@/domain/review/reviewEntry';
 import { strings } from '@/strings';
+import { useIsLargeText } from '@/theme/useIsLargeText';
 
 import type { ReviewStore } from '../createReviewStore';
 import type { ReviewSave } from '../hooks/useReviewSave';
@@ -31,7 +32,9 @@ export function ReviewSaveButton({
   const personCount = useStore(store, ({ entries }) => entries.filter(isSaved).length);
   const { action, warning, dismissWarning } = save;
   const isSaving = action.isRunning || action.isDone;
-  const idleLabel = isUpdate ? text.formatUpdate(personCount) : text.formatSave(personCount);
+  // At large text sizes the count would add a line to the fixed footer.
+  const labelCount = useIsLargeText() ? 0 : personCount;
+  const idleLabel = isUpdate ? text.formatUpdate(labelCount) : text.formatSave(labelCount);
 
   return (
     <>

@@ -64,7 +64,11 @@ export function RosterReview({ pdf, roster, target }: RosterReviewProps): ReactE
         }
       />
       {/* An edit during the save would be lost. */}
-      <View collapsable={false} className="flex-1" style={{ pointerEvents: save.action.isRunning ? 'none' : 'auto' }}>
+      <View
+        collapsable={false}
+        className="flex-1"
+        style={{ pointerEvents: save.action.isRunning ? 'none' : 'auto' }}
+      >
         <CandidateGrid store={store} onShowOnPage={setExcerptIndex}>
           {!target && (
             <FormField

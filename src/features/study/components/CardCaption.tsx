@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions } from 'react-native';
 
 import { AppText, type TextVariant } from '@/components/common/AppText';
 import { Pill } from '@/components/common/Pill';
@@ -7,8 +7,12 @@ import type { Person } from '@/domain/entities/person';
 import { strings } from '@/strings';
 import { useIsLargeText } from '@/theme/useIsLargeText';
 
-/** A longer name is set one size smaller, so that it takes fewer lines. */
+/** A longer name is set smaller, so that it takes fewer lines. */
 const MAX_FULL_SIZE_NAME_LENGTH = 28;
+
+/** The screen widths, divided by the text scale, at which a long surname fits on one line. */
+const MIN_STUDY_NAME_WIDTH = 280;
+const MIN_TITLE_WIDTH = 200;
 
 const text = strings.study;
 
@@ -17,6 +21,7 @@ export type CardFace = 'introduction' | 'question' | 'answer';
 /** A question's caption does not contain the name, so no screen reader can find it. */
 export function CardCaption({ person, face }: { person: Person; face: CardFace }): ReactElement {
   const isLargeText = useIsLargeText();
+  const { width, fontScale } = useWindowDimensions();
   const announcement = face === 'question' ? text.question : person.name;
   useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
 
@@ -26,13 +31,11 @@ export function CardCaption({ person, face }: { person: Person; face: CardFace }
         <AppText variant={isLargeText ? 'heading' : 'title'} className="text-center">
           {text.question}
         </AppText>
-        <AppText
-          variant={isLargeText ? 'detail' : 'body'}
-          color="foregroundMuted"
-          className="text-center"
-        >
-          {text.questionHint}
-        </AppText>
+        {!isLargeText && (
+          <AppText color="foregroundMuted" className="text-center">
+            {text.questionHint}
+          </AppText>
+        )}
       </>
     );
   }
@@ -44,7 +47,7 @@ export function CardCaption({ person, face }: { person: Person; face: CardFace }
       {face === 'introduction' && <Pill tone="accent" icon="newFace" label={text.newFace} />}
       <AppText
         testID="study-name"
-        variant={getNameVariant(person.name, isLargeText)}
+        variant={getNameVariant(person.name, width / fontScale)}
         className="max-w-full text-center"
       >
         {person.name}
@@ -58,7 +61,9 @@ export function CardCaption({ person, face }: { person: Person; face: CardFace }
   );
 }
 
-function getNameVariant(name: string, isLargeText: boolean): TextVariant {
-  if (isLargeText) return 'heading';
-  return name.length > MAX_FULL_SIZE_NAME_LENGTH ? 'title' : 'studyName';
+function getNameVariant(name: string, scaledWidth: number): TextVariant {
+  if (scaledWidth < MIN_TITLE_WIDTH) return 'heading';
+  const isFullSize =
+    scaledWidth >= MIN_STUDY_NAME_WIDTH && name.length <= MAX_FULL_SIZE_NAME_LENGTH;
+  return isFullSize ? 'studyName' : 'title';
 }

@@ -16,6 +16,8 @@ import type { StudyActions } from '../hooks/useStudySession';
 const CARD_INSET = 22;
 const STAGE_MARGIN = 28;
 const CAPTION_HEIGHT = 124;
+/** At large text sizes the caption has no hint, and takes only the height that it needs. */
+const LARGE_TEXT_CAPTION_HEIGHT = 90;
 const MIN_PORTRAIT_SIDE = 120;
 const MAX_PORTRAIT_SIDE = 440;
 
@@ -28,7 +30,10 @@ export function CardStage({ session, card, actions }: CardStageProps): ReactElem
   const [stageHeight, setStageHeight] = useState(height);
   const cardWidth = Math.min(width - 2 * SCREEN_PADDING, MAX_PORTRAIT_SIDE + CARD_INSET);
   const portraitSide = clampNumber(
-    stageHeight - STAGE_MARGIN - CARD_INSET - CAPTION_HEIGHT,
+    stageHeight -
+      STAGE_MARGIN -
+      CARD_INSET -
+      (isLargeText ? LARGE_TEXT_CAPTION_HEIGHT : CAPTION_HEIGHT),
     MIN_PORTRAIT_SIDE,
     cardWidth - CARD_INSET,
   );
