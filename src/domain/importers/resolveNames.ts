@@ -1,13 +1,9 @@
 import type { PageAnalysis } from './analyzePage';
 import { getPageBox, intersectBoxes, uniteBoxes } from './boxes';
 import { getMinWordConfidence, rateName } from './confidence';
+import { type CaptionStyle, detectCaptionStyle } from './names/captionStyle';
 import { detectNameStyle, formatName, type NameStyle } from './names/formatName';
-import {
-  type CaptionStyle,
-  detectCaptionStyle,
-  type JoinedName,
-  joinWrappedName,
-} from './names/joinWrappedName';
+import { type JoinedName, joinWrappedName } from './names/joinWrappedName';
 import type { Box, PageScan } from './pageScan';
 import { findFacelessNames } from './pairing/findFacelessNames';
 import { pairDocument } from './pairing/pairDocument';

@@ -32,6 +32,13 @@ describe('the name among the lines of a caption', () => {
     expect(readGrid(SIX_NAMES.map((name, index) => [titles[index]!, name]))).toEqual(SIX_NAMES);
   });
 
+  it('leaves out a job title that wraps above the name', () => {
+    const captions = SIX_NAMES.map((name) => ['Stage Manager', name]);
+    expect(readGrid([['Head of', 'Wardrobe', 'Imani Brooks'], ...captions])[0]).toBe(
+      'Imani Brooks',
+    );
+  });
+
   it('leaves out a character above a larger name', () => {
     const characters = ['Prospero', 'Miranda', 'King Alonso', 'Ariel', 'Old Gonzalo', 'Caliban'];
     const captions = SIX_NAMES.map((text, index) => [characters[index]!, { text, fontSize: 10.5 }]);
@@ -114,6 +121,13 @@ describe('a wrapped name', () => {
     const captions = SIX_NAMES.map((name, index) => [name, EMPLOYERS[index]!]);
     const names = readGrid([['Maria Fernanda', 'Castellanos', 'Birch Hollow'], ...captions]);
     expect(names).toEqual(['Maria Fernanda Castellanos', ...SIX_NAMES]);
+  });
+
+  it('is joined where the detail that ends the other lines follows its last word', () => {
+    const captions = SIX_NAMES.map((name) => `${name}, Viola`);
+    expect(readGrid([['Maria Fernanda', 'Castellanos, Cello'], ...captions])[0]).toBe(
+      'Maria Fernanda Castellanos',
+    );
   });
 
   it('is joined where given and family names have a line each', () => {

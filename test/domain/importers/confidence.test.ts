@@ -55,6 +55,13 @@ describe('the review badge', () => {
     ]);
   });
 
+  it("marks a single face's name if another name is also near", () => {
+    const nameBeside = { words: printGrid(['Dev Malhotra'], { direction: 'right' }).words };
+    expect(listBadgedNames(buildPage(printGrid(['Ada Okafor']), nameBeside))).toEqual([
+      'Ada Okafor',
+    ]);
+  });
+
   it('marks the name under a group photo', () => {
     const group = printGrid([[], [], [], []], { columnCount: 4, columnPitch: 50 });
     expect(listBadgedNames(buildPage(group, printLine('Ada Okafor', 70, 220)))).toEqual([

@@ -101,6 +101,14 @@ describe('a page of several faces', () => {
     );
   });
 
+  it('does not take the slightly higher name of a neighbor whose face was missed', () => {
+    const page = buildPage(
+      printGrid(NAMES.slice(0, 2), { columnPitch: 90 }),
+      printPerson(NAMES[2]!, 240, 129, { hasFace: false }),
+    );
+    expect(readNames(page)).toEqual(NAMES.slice(0, 2));
+  });
+
   it('lists a name without a face, with the position of its photo', () => {
     const [page] = resolvePages(buildPage(printGrid(NAMES, { facelessIndexes: [4] })));
     const { x, y } = printGrid(NAMES).faces![4]!;

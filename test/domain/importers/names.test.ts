@@ -28,6 +28,7 @@ describe('the name within a line', () => {
     'Treasurer: Ada Okafor',
     'Vice President Ada Okafor',
     'Prof. Dr. med. Ada Okafor',
+    'Dr.Ada Okafor',
     'Ada Okafor as Miranda',
     'Ada Okafor received her degree in Lagos',
     'Ada Okafor (Miranda) is glad to return',

@@ -25,6 +25,8 @@ const MIN_STYLE_SHARE = 0.6;
 const MIN_ONE_WORD_FAMILY_SHARE = 0.3;
 /** One name with final brackets does not establish a convention. */
 const MIN_REMARK_COUNT = 2;
+/** Lower than for other conventions, because brackets often wrap to the next line. */
+const MIN_REMARK_SHARE = 0.4;
 
 const joinWords = (words: NameWord[]): string => words.map(({ text }) => text).join(' ');
 const hasComma = (name: ParsedName): boolean => name.wordsAfterComma.length > 0;
@@ -58,7 +60,7 @@ export function detectNameStyle(names: ParsedName[]): NameStyle {
     isFamilyNameFirst: getShare(fullNames, startsWithCapitalizedFamilyName) >= MIN_STYLE_SHARE,
     hasFinalRemarks:
       names.filter(hasFinalBrackets).length >= MIN_REMARK_COUNT &&
-      getShare(names, hasFinalBrackets) >= MIN_STYLE_SHARE,
+      getShare(names, hasFinalBrackets) >= MIN_REMARK_SHARE,
   };
 }
 

@@ -5,6 +5,8 @@ import { PARTICLES } from './vocabulary';
 /** Among normal words, capitals this short are initials ("AJ Okafor"). */
 export const MAX_INITIALS_LENGTH = 2;
 
+const CONSONANTS_ONLY = /^[b-df-hj-np-tv-xz]+$/;
+
 function capitalizeWord(text: string): string {
   return (
     text
@@ -33,10 +35,12 @@ function normalizeWord(word: NameWord, isInnerWord: boolean): string {
 export function normalizeCase(words: NameWord[]): string {
   return words
     .map((word, index) => {
+      const isShortAmongNormalWords =
+        word.key.length <= MAX_INITIALS_LENGTH &&
+        !words.some((other) => other !== word && isCapitals(other.text));
       const isInitials =
         index === 0 &&
-        word.key.length <= MAX_INITIALS_LENGTH &&
-        (!/[aeiouy]/.test(word.key) || !words.slice(1).some(({ text }) => isCapitals(text)));
+        ((word.kind === 'name' && CONSONANTS_ONLY.test(word.key)) || isShortAmongNormalWords);
       return isInitials ? word.text : normalizeWord(word, index > 0 && index < words.length - 1);
     })
     .join(' ');

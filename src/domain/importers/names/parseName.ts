@@ -32,6 +32,8 @@ const PRONOUNS = /[([]?\b(?:she|he|they|ze|xe|any)\s?\/\s?[a-z]+(?:\s?\/\s?[a-z]
 const PHRASE_SEPARATOR = /\s*([,;:|•–—]|\s[-/·]\s|\sas\s|\.{3,})\s*/;
 /** ", Jr." belongs to the name before it. The comma is restored in the word's text. */
 const COMMA_BEFORE_SUFFIX = /,\s*(?=(?:[JS]r|[JS]R|II|III|IV)\b)/g;
+/** "Dr.Okafor". */
+const UNSPACED_ABBREVIATION = /\b(\p{Lu}\p{L}{1,3}\.)(?=\p{Lu}\p{L}{2})/gu;
 const FOOTNOTE_MARK = /[*†‡]+/g;
 
 const NO_NAME: ParsedName = {
@@ -102,6 +104,7 @@ export function parseName(text: string, usualPhraseIndex?: number): ParsedName {
   const cleanedText = text
     .replace(PRONOUNS, ' | ')
     .replace(FOOTNOTE_MARK, '')
+    .replace(UNSPACED_ABBREVIATION, '$1 ')
     .replace(COMMA_BEFORE_SUFFIX, ' ')
     .trim();
   const name = findBest(

@@ -29,7 +29,7 @@ export const NAME_LABELS = createWordSet('name nom nombre nome naam namn navn');
 
 /** Job, organization and heading words. A word that is also a common name does not belong here. */
 export const COMMON_WORDS = createWordSet(`
-  the and of for with our your their about from this that at by meet welcome page photo contact
+  the and of for with our your their about from this that at by meet welcome dear message page photo contact
   email phone tel room id name class grade year section group team staff crew cast board committee
   council panel session keynote workshop agenda biography profile members speakers students
   president vice chair chairman chairwoman chairperson cochair secretary treasurer trustee member

@@ -20,7 +20,7 @@ export type Caption = { face: Box; direction: Direction; lines: CaptionLine[] };
 
 /** In face sizes: the search area. It reaches past a half-length photo, and across a table row. */
 const MAX_VERTICAL_GAP = 6;
-const MAX_HORIZONTAL_GAP = 14;
+const MAX_HORIZONTAL_GAP = 20;
 const MAX_SIDE_GAP = 1.5;
 /** A line is aligned with its own face, so distance across the direction counts this many times. */
 const SIDE_DISTANCE_WEIGHT = 3;

@@ -11,6 +11,8 @@ import { getWordKey } from '../text/embeddedText';
 /** Headers and footers are within this share of the page's height from its top or bottom. */
 const MARGIN_SHARE = 0.13;
 const MIN_GRID_SIZE = 3;
+/** Two faces can have text at the same offset by chance. */
+const MIN_USUAL_COUNT = 3;
 /** How many placements are compared to find the usual one. It keeps the work linear. */
 const MAX_SAMPLE_COUNT = 24;
 
@@ -60,7 +62,7 @@ function listPlacements({ pairings, captionTable }: PageAnalysis): Placement[] {
   );
 }
 
-/** Returns the placement that most faces share, or null if no two faces share one. */
+/** Returns the placement that most faces share, or null if too few share one. */
 function learnLayout(pages: PageAnalysis[]): DocumentLayout | null {
   const placements = pages.flatMap(listPlacements);
   const step = Math.ceil(placements.length / MAX_SAMPLE_COUNT);
@@ -71,7 +73,7 @@ function learnLayout(pages: PageAnalysis[]): DocumentLayout | null {
       count: placements.filter((other) => isSameOffset(other, model)).length,
     }));
   const largestGroup = findBest(groups, ({ count }) => count);
-  if (!largestGroup || largestGroup.count < 2) return null;
+  if (!largestGroup || largestGroup.count < MIN_USUAL_COUNT) return null;
 
   const { model } = largestGroup;
   const captions = pages.flatMap(({ captionTable }) => captionTable[model.direction]);

@@ -4,6 +4,7 @@ import { type Direction, DIRECTIONS, isSameOffset, type Placement } from './plac
 import {
   learnLineStyle,
   type LineStyle,
+  MIN_FULL_NAME_SCORE,
   MIN_PLAUSIBLE_SCORE,
   type NameOption,
   rankNameLines,
@@ -25,11 +26,10 @@ export type DocumentLayout = { usualPlacement: Placement; lineStyle: LineStyle }
 const MIN_SELF_EXPLAINING_FACE_COUNT = 4;
 /** A pairing is doubtful if another explanation of the page reaches this share of its score. */
 const MIN_RIVAL_PAGE_SHARE = 0.96;
+/** The same, where no offset repeats, so that only the order of preference has decided. */
+const MIN_UNREPEATED_RIVAL_SHARE = 0.6;
 /** The same, for another line of the caption. */
 const MIN_RIVAL_LINE_SHARE = 0.88;
-
-/** A line that is set unlike the other names is doubtful unless its wording scores this. */
-const MIN_OUT_OF_STYLE_SCORE = 0.9;
 
 function mapDirections<Value>(getValue: (direction: Direction) => Value): Record<Direction, Value> {
   return {
@@ -73,12 +73,16 @@ function rankOptions(captionTable: CaptionTable, layout: DocumentLayout | null):
 }
 
 /** Returns the faces for which an almost equally good explanation of the page has another caption. */
-function findContestedFaces(best: Section[], explanations: Section[][]): Set<Box> {
+function findContestedFaces(
+  best: Section[],
+  explanations: Section[][],
+  minShare: number,
+): Set<Box> {
   const stacksByFace = new Map(
     listOptions(best).map(({ face, line }) => [face, getFirstLine(line)]),
   );
   const rivalOptions = explanations
-    .filter((sections) => getTotalScore(sections) >= MIN_RIVAL_PAGE_SHARE * getTotalScore(best))
+    .filter((sections) => getTotalScore(sections) >= minShare * getTotalScore(best))
     .flatMap(listOptions)
     .filter(({ face, line }) => stacksByFace.get(face) !== getFirstLine(line));
   return new Set(rivalOptions.map(({ face }) => face));
@@ -97,11 +101,17 @@ export function pairFaces(captionTable: CaptionTable, layout: DocumentLayout | n
   const table = rankOptions(captionTable, layout);
   const explanations = DIRECTIONS.map((direction) => findSections(table, direction, usual));
   const sections = findBest(explanations, getTotalScore) ?? [];
-  const contestedFaces = findContestedFaces(sections, explanations);
+  const isRepeated = (option: NameOption, sectionSize: number): boolean =>
+    sectionSize > 1 || (usual !== null && isSameOffset(option, usual));
+  const hasRepeatedOffset = sections.some(({ options }) =>
+    options.some((option) => isRepeated(option, options.length)),
+  );
+  const minRivalShare = hasRepeatedOffset ? MIN_RIVAL_PAGE_SHARE : MIN_UNREPEATED_RIVAL_SHARE;
+  const contestedFaces = findContestedFaces(sections, explanations, minRivalShare);
 
   return sections.flatMap(({ direction, options }) => {
     const facesWithRivalLine = new Set(findFacesWithRivalLine(table[direction]));
-    const isException = options.length === 1 && direction !== sections[0]?.direction;
+    const isMainDirection = direction === sections[0]?.direction;
     return options.map((option) => ({
       face: option.face,
       line: option.line,
@@ -109,8 +119,8 @@ export function pairFaces(captionTable: CaptionTable, layout: DocumentLayout | n
       isDoubtful:
         contestedFaces.has(option.face) ||
         facesWithRivalLine.has(option.face) ||
-        option.line.nameScore < (option.isInStyle ? MIN_PLAUSIBLE_SCORE : MIN_OUT_OF_STYLE_SCORE) ||
-        (isException && !(usual && isSameOffset(option, usual))),
+        option.line.nameScore < (option.isInStyle ? MIN_PLAUSIBLE_SCORE : MIN_FULL_NAME_SCORE) ||
+        (!isMainDirection && !isRepeated(option, options.length)),
     }));
   });
 }

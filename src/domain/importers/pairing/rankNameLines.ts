@@ -17,11 +17,16 @@ export type NameOption = Placement & {
 export type LineStyle = {
   /** By line index, relative to the best index. */
   indexScores: number[];
+  nameIndex: number;
+  /** The number of lines in a typical caption. */
+  lineCount: number;
   fontSize: number;
 };
 
 /** A line with this `nameScore` can be a name without support from the page's arrangement. */
 export const MIN_PLAUSIBLE_SCORE = 0.35;
+/** A line with this `nameScore` has several name words, and nothing that speaks against it. */
+export const MIN_FULL_NAME_SCORE = 0.85;
 /** A name comes before the details, so a full name earlier in the caption lowers a line by this. */
 const EARLIER_NAME_DISCOUNT = 0.28;
 /** A name is seldom smaller than the details. The factor for small type stops at this. */
@@ -31,6 +36,7 @@ const MIN_INDEX_FACTOR = 0.4;
 const MIN_SIZE_FACTOR = 0.5;
 /** A title, degree or label marks a name at any index. */
 const MIN_TITLED_INDEX_FACTOR = 0.72;
+const SHIFTED_INDEX_SCORE = 0.92;
 /** Sharpens the small lead that the name's index has when every line looks like a name. */
 const INDEX_EXPONENT = 4;
 const MIN_IN_STYLE_FACTOR = 0.75;
@@ -70,12 +76,21 @@ export function learnLineStyle(captions: Caption[]): LineStyle {
   const nameLines = captions.flatMap(({ lines }) => lines[bestIndex] ?? []);
   return {
     indexScores: totals.map((total) => total / bestTotal),
+    nameIndex: bestIndex,
+    lineCount: getMedian(captions.map(({ lines }) => lines.length)),
     fontSize: getMedian(nameLines.map((line) => line.fontSize)),
   };
 }
 
-function getStyleFactor(line: CaptionLine, index: number, style: LineStyle): number {
+function getIndexScore({ lines }: Caption, index: number, style: LineStyle): number {
   const indexScore = style.indexScores[index] ?? 0;
+  // In a caption with extra lines, a role above the name may have wrapped and moved it down.
+  const shift = index - style.nameIndex;
+  const mayBeShifted = style.nameIndex > 0 && shift > 0 && shift <= lines.length - style.lineCount;
+  return mayBeShifted ? Math.max(indexScore, SHIFTED_INDEX_SCORE) : indexScore;
+}
+
+function getStyleFactor(line: CaptionLine, indexScore: number, style: LineStyle): number {
   const sizeAgreement = SIZE_TOLERANCE / getSizeRatio(line.fontSize, style.fontSize);
   const minIndexFactor = line.name.score > 1 ? MIN_TITLED_INDEX_FACTOR : MIN_INDEX_FACTOR;
   return (
@@ -93,7 +108,7 @@ export function rankNameLines(caption: Caption, style: LineStyle): NameOption[] 
   return caption.lines
     .map((line, index) => {
       const placement = { face, line, direction };
-      const styleFactor = getStyleFactor(line, index, style);
+      const styleFactor = getStyleFactor(line, getIndexScore(caption, index, style), style);
       const score = Math.sqrt(line.nameScore) * styleFactor * getProximity(placement);
       const isInStyle = styleFactor >= MIN_IN_STYLE_FACTOR;
       return { ...placement, score, isInStyle, captionLines: caption.lines };

@@ -4,6 +4,7 @@ import type { PageAnalysis } from '../analyzePage';
 import { getFaceSize, getOverlapRatio, getPageBox, padBox } from '../boxes';
 import type { Box, RenderRequest } from '../pageScan';
 import { findFacelessNames } from '../pairing/findFacelessNames';
+import { MIN_FULL_NAME_SCORE } from '../pairing/rankNameLines';
 import { findBest, getMedian } from '../statistics';
 
 /** A tile is a square of this share of the page's long side, and overlaps the next by this share. */
@@ -18,7 +19,7 @@ const TILE_PIXELS = 1280;
 const SMALL_FACE_SHARE = 0.025;
 /** A page with this many more names than faces may hold faces too small for the first pass. */
 const MIN_EXCESS_NAME_COUNT = 4;
-const MIN_FULL_NAME_SCORE = 0.8;
+
 /** Allows for rounding in a test of whether a tile contains a box. */
 const MIN_CONTAINED_RATIO = 0.99;
 

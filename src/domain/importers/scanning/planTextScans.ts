@@ -14,6 +14,7 @@ import type { CaptionLine } from '../names/captionLines';
 import type { Box, RenderRequest } from '../pageScan';
 import type { Pairing } from '../pairing/pairFaces';
 import { isSameOffset } from '../pairing/placement';
+import { MIN_FULL_NAME_SCORE } from '../pairing/rankNameLines';
 import { getMedian, getShare } from '../statistics';
 import { getSizeRatio } from '../text/fontSize';
 
@@ -30,12 +31,13 @@ const CAPTION_MARGIN = { x: 2.5, y: 0.6 };
 /** A name can wrap, so the line after it is read too if their sizes are within this ratio. */
 const MAX_WRAP_SIZE_RATIO = 1.2;
 
-/** Returns the faces that have no name or a doubtful one. */
+/** Returns the faces whose name is missing, badly read, or perhaps a detail under an unread name. */
 function findUnreadFaces({ scan, pairings }: PageAnalysis): Box[] {
   const minWordConfidence = getMinWordConfidence(scan.words);
   const readFaces = new Set(
     pairings
-      .filter(({ line, isDoubtful }) => !isDoubtful && !isReadingDoubtful(line, minWordConfidence))
+      .filter(({ line, isDoubtful }) => !isDoubtful || line.nameScore >= MIN_FULL_NAME_SCORE)
+      .filter(({ line }) => !isReadingDoubtful(line, minWordConfidence))
       .map(({ face }) => face),
   );
   return scan.faces.filter((face) => !readFaces.has(face));
@@ -83,18 +85,19 @@ function predictNameBox(face: Box, models: Pairing[]): Box {
 export function planCaptionScans(analysis: PageAnalysis): RenderRequest[] {
   const { scan, pairings } = analysis;
   const certainPairings = pairings.filter(({ isDoubtful }) => !isDoubtful);
-  const [mainPairing] = certainPairings;
+  const models = certainPairings.length > 0 ? certainPairings : pairings;
+  const [mainPairing] = models;
   if (!mainPairing) return [];
 
   return findUnreadFaces(analysis)
     .slice(0, MAX_CAPTION_SCAN_COUNT)
     .flatMap((face) => {
-      const model = certainPairings.find((pairing) => pairing.face === face) ?? mainPairing;
+      const model = models.find((pairing) => pairing.face === face) ?? mainPairing;
       const { fontSize } = model.line;
       // The first reading may have found only a part of the name, so the neighbors set the area.
       const nameBox = predictNameBox(
         face,
-        certainPairings.filter((other) => isSameOffset(other, model)),
+        models.filter((other) => isSameOffset(other, model)),
       );
       const box = intersectBoxes(
         padBox(nameBox, CAPTION_MARGIN.x * fontSize, CAPTION_MARGIN.y * fontSize),

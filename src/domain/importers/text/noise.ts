@@ -14,6 +14,8 @@ const MIN_LINE_LENGTH = 3;
 /** Share of a face box on each side that a caption may overlap, since detectors add a margin. */
 const FACE_MARGIN = 0.15;
 
+const TWO_LETTER_NAME = /^\p{Lu}\p{Ll}$/u;
+const TWO_CAPITALIZED_WORDS = /\p{Lu}\p{Ll}+,? \p{Lu}\p{Ll}{2}|\p{Lu}\p{Ll}{2},? \p{Lu}\p{Ll}/u;
 const IDEOGRAPHIC_WORD = /[\u2e80-\ud7af]{2}/;
 
 function countAlphanumerics(text: string): number {
@@ -44,11 +46,14 @@ export function trimSymbols(words: Word[]): Word[] {
 export function isPrintedLine({ text, spelling, wordConfidences }: TextLine): boolean {
   if (IDEOGRAPHIC_WORD.test(text)) return true;
   const length = countAlphanumerics(text);
-  if (length < MIN_LINE_LENGTH) return spelling === 'confirmed' && /^\p{Lu}\p{Ll}$/u.test(text);
+  const isConfident = getMean(wordConfidences) >= MIN_CONVINCING_CONFIDENCE;
+  if (length < MIN_LINE_LENGTH) {
+    const isVerified = spelling === 'confirmed' || (spelling === 'unchecked' && isConfident);
+    return isVerified && TWO_LETTER_NAME.test(text);
+  }
   if (spelling === 'confirmed') return true;
 
   const wordLengths = text.split(' ').map(countAlphanumerics);
   const hasLongWord = Math.max(...wordLengths) >= MIN_CONVINCING_WORD_LENGTH;
-  const isNameShaped = /\p{Lu}\p{Ll}+,? \p{Lu}\p{Ll}{2}|\p{Lu}\p{Ll}{2},? \p{Lu}\p{Ll}/u.test(text);
-  return hasLongWord || isNameShaped || getMean(wordConfidences) >= MIN_CONVINCING_CONFIDENCE;
+  return hasLongWord || TWO_CAPITALIZED_WORDS.test(text) || isConfident;
 }
