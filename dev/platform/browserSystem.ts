@@ -6,7 +6,8 @@ function doNothing(): void {}
 export const browserSystem: SystemServices = {
   playHaptic: doNothing,
   openAppSettings: async () => console.info('On a phone, this opens the system settings.'),
-  acquireWakeLock: () => doNothing,
+  // An import releases the lock as its last step, so benchmarks time Review from this mark.
+  acquireWakeLock: () => () => void performance.mark('import-end'),
   getBackgroundCount: () => 0,
   waitUntilForeground: () => Promise.resolve(),
   getCurrentTime: () => new Date(),

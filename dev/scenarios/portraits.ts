@@ -25,14 +25,15 @@ export function getPersonName(personIndex: number): string {
 /** Decodes each sample portrait once. */
 export function loadPortrait(personIndex: number): Promise<ImageBitmap> {
   const { imageModule } = getSamplePerson(personIndex);
-  const bitmap = bitmapsByModule.get(imageModule) ?? decodeBundledImage(imageModule);
+  const bitmap =
+    bitmapsByModule.get(imageModule) ?? fetchBundledImage(imageModule).then(createImageBitmap);
   bitmapsByModule.set(imageModule, bitmap);
   return bitmap;
 }
 
-async function decodeBundledImage(imageModule: number): Promise<ImageBitmap> {
+async function fetchBundledImage(imageModule: number): Promise<Blob> {
   const response = await fetch(Asset.fromModule(imageModule).uri);
-  return createImageBitmap(await response.blob());
+  return response.blob();
 }
 
 /** Returns the largest square at the bottom center of a photo, in pixels. */
@@ -41,8 +42,12 @@ export function getPortraitRect({ width, height }: Size): Rect {
   return { x: (width - side) / 2, y: height - side, w: side, h: side };
 }
 
-/** Returns a JPEG of `size` with the person's portrait at `getPortraitRect(size)`. */
+/** Returns a JPEG with the aspect ratio of `size`, and the portrait at `getPortraitRect(size)`. */
 export async function drawPhoto(personIndex: number, size: Size): Promise<Blob> {
+  // Encoding every square photo again would take most of a scenario's start.
+  if (size.width === size.height)
+    return fetchBundledImage(getSamplePerson(personIndex).imageModule);
+
   const portrait = await loadPortrait(personIndex);
   const context = createCanvasContext(size);
   const { x, y, w, h } = getPortraitRect(size);

@@ -9,8 +9,10 @@ const MACOS_EXECUTABLE_PATHS = [
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
 ];
 
-/** Turn off the requests that Chromium makes on its own, such as update checks. */
 export const CHROMIUM_ARGUMENTS = [
+  // A machine without a GPU emulates one, which is slower than drawing on the CPU.
+  '--disable-gpu',
+  // The rest turn off the requests that Chromium makes on its own, such as update checks.
   '--disable-background-networking',
   '--disable-component-update',
   '--disable-domain-reliability',
