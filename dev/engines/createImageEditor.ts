@@ -15,7 +15,17 @@ export function createImageEditor(cache: CacheFiles): ImageEditor {
     const size = scaleSize({ width: w, height: h }, scale);
     const context = createCanvasContext(size);
     if (scale >= MIN_BILINEAR_SCALE) context.imageSmoothingQuality = 'low';
-    context.drawImage(bitmap, x, y, w, h, 0, 0, size.width, size.height);
+    context.drawImage(
+      bitmap,
+      Math.round(x),
+      Math.round(y),
+      Math.round(w),
+      Math.round(h),
+      0,
+      0,
+      size.width,
+      size.height,
+    );
     const blob = await context.canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
     return { uri: cache.createFile(blob), size };
   }

@@ -1,7 +1,8 @@
 import { adjustNameScores } from './names/adjustNameScores';
 import { type CaptionLine, createCaptionLines } from './names/captionLines';
 import type { PageScan } from './pageScan';
-import { type CaptionTable, createCaptionTable, type Pairing } from './pairing/pairFaces';
+import { type CaptionTable, createCaptionTable } from './pairing/captionTable';
+import type { Pairing } from './pairing/pairFaces';
 import { pairPage } from './pairing/pairPage';
 import { readLines } from './text/readLines';
 

@@ -44,8 +44,6 @@ export function rateName(
     name.words.length + name.wordsAfterComma.length === 1 &&
     /^\p{Lu}/u.test(name.words[0]?.text ?? '') &&
     lines[0]?.spelling === 'unchecked';
-  const doubtCount = [isPairingDoubtful, isJoinDoubtful, hasDoubtfulLine || mayBePartial].filter(
-    Boolean,
-  ).length;
-  return FULL_CONFIDENCE * DOUBT_FACTOR ** doubtCount;
+  const doubts = [isPairingDoubtful, isJoinDoubtful, hasDoubtfulLine || mayBePartial];
+  return FULL_CONFIDENCE * DOUBT_FACTOR ** doubts.filter(Boolean).length;
 }

@@ -6,6 +6,8 @@ import {
   getCenterX,
   getCenterY,
   getFaceSize,
+  getGapX,
+  getGapY,
   getOverlapRatio,
   getPageBox,
   getRight,
@@ -13,7 +15,7 @@ import {
   padBox,
   uniteBoxes,
 } from './boxes';
-import { type BoxSearch, indexBoxes } from './indexBoxes';
+import { indexBoxes } from './indexBoxes';
 import type { Box, RenderRequest } from './pageScan';
 import { limitRenderScale } from './scanning/renderScale';
 import { findBest, getMedian } from './statistics';
@@ -25,8 +27,6 @@ export type PortraitFrame = { face: Box; original: Box; crop: Box };
 /** In face sizes: the side of the default crop, and the original's reach from the face's center. */
 const CROP_SIDE = 1.4;
 const ORIGINAL_REACH = { side: 1.15, up: 1.15, down: 1.35 };
-/** In face sizes: the area around a neighbor's face box that its hair and shoulders take. */
-const NEIGHBOR_MARGIN = 0.35;
 /** In ems: room for accents, descenders and the error of a line's box. */
 const TEXT_MARGIN = 0.35;
 /** The share of a face box's width and height that no cut may remove. */
@@ -63,29 +63,40 @@ function fitCrop(face: Box, original: Box): Box {
   };
 }
 
-/** Text, or the head that belongs to `face`. */
-type Obstacle = { box: Box; face?: Box };
-
-function frameFace(face: Box, searchObstacles: BoxSearch<Obstacle>, pageBox: Box): PortraitFrame {
+function getReach(face: Box): Box {
   const [x, y, size] = [getCenterX(face), getCenterY(face), getFaceSize(face)];
   const { side, up, down } = ORIGINAL_REACH;
-  const reach = createBox(x - side * size, y - up * size, x + side * size, y + down * size);
-  const coreInset = (1 - FACE_CORE_SHARE) / 2;
-  const core = padBox(face, -coreInset * face.w, -coreInset * face.h);
-  const original = searchObstacles(reach)
-    .filter((obstacle) => obstacle.face !== face)
-    .reduce((frame, { box }) => cutAway(frame, box, core), intersectBoxes(reach, pageBox));
-  return { face, original, crop: fitCrop(face, original) };
+  return createBox(x - side * size, y - up * size, x + side * size, y + down * size);
+}
+
+/** Returns the area of `neighbor`, whose photo may extend halfway to `face`. */
+function getNeighborArea(neighbor: Box, face: Box): Box {
+  return padBox(
+    neighbor,
+    Math.max(0, getGapX(neighbor, face)) / 2,
+    Math.max(0, getGapY(neighbor, face)) / 2,
+  );
 }
 
 /** Frames each face of the page, in order, so that no text and no other face shows. */
 export function framePortraits({ scan, lines }: PageAnalysis): PortraitFrame[] {
-  const obstacles: Obstacle[] = [
-    ...lines.map(({ box, fontSize }) => ({ box: padBox(box, TEXT_MARGIN * fontSize) })),
-    ...scan.faces.map((face) => ({ box: padBox(face, NEIGHBOR_MARGIN * getFaceSize(face)), face })),
-  ];
-  const searchObstacles = indexBoxes(obstacles, ({ box }) => box);
-  return scan.faces.map((face) => frameFace(face, searchObstacles, getPageBox(scan.pageSize)));
+  const textBoxes = lines.map(({ box, fontSize }) => padBox(box, TEXT_MARGIN * fontSize));
+  const searchText = indexBoxes(textBoxes, (box) => box);
+  const searchFaces = indexBoxes(scan.faces, getReach);
+
+  return scan.faces.map((face) => {
+    const reach = intersectBoxes(getReach(face), getPageBox(scan.pageSize));
+    const neighborAreas = searchFaces(reach)
+      .filter((other) => other !== face)
+      .map((neighbor) => getNeighborArea(neighbor, face));
+    const coreInset = (1 - FACE_CORE_SHARE) / 2;
+    const core = padBox(face, -coreInset * face.w, -coreInset * face.h);
+    const original = [...searchText(reach), ...neighborAreas].reduce(
+      (frame, obstacle) => cutAway(frame, obstacle, core),
+      reach,
+    );
+    return { face, original, crop: fitCrop(face, original) };
+  });
 }
 
 /** Returns the one render that all of a page's portraits are cut from. */

@@ -45,3 +45,9 @@ export function groupItems<Item, Key>(
   }
   return groups;
 }
+
+/** Returns at most `maxCount` items, spread over the whole array. */
+export function sampleEvenly<Item>(items: Item[], maxCount: number): Item[] {
+  const step = Math.ceil(items.length / maxCount);
+  return items.filter((_, index) => index % step === 0);
+}

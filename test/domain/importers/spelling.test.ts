@@ -58,6 +58,12 @@ describe('spelling from embedded text', () => {
     );
   });
 
+  it('ignores a ligature that the text layer maps to another letter', () => {
+    expect(correctNames(['Christine Berg', 'Ada Okafor'], 'ChrisƟne Berg\nAda Okafor')[0]).toBe(
+      'Christine Berg',
+    );
+  });
+
   it('ignores spaces that the text layer has inside a word', () => {
     expect(correctNames(['Chiara Novak', 'Ada Okafor'], 'Chia ra Novak\nAda Okafor')[0]).toBe(
       'Chiara Novak',

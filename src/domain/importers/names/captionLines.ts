@@ -1,6 +1,5 @@
 import { type ParsedName, parseName } from './parseName';
 import { getCenterY, getGapX, getMisalignmentX } from '../boxes';
-
 import { getSizeRatio } from '../text/fontSize';
 import type { TextLine } from '../text/textLine';
 

@@ -9,7 +9,7 @@ import {
 import { MIN_PLAUSIBLE_SCORE, type NameOption } from './rankNameLines';
 import { type CaptionLine, getFirstLine } from '../names/captionLines';
 import type { Box } from '../pageScan';
-import { findBest, getMean, getMedian, getSum } from '../statistics';
+import { findBest, getMean, getMedian, getSum, sampleEvenly } from '../statistics';
 
 /** Faces whose names are printed at the same offset. */
 export type Section = { direction: Direction; options: NameOption[]; score: number };
@@ -37,11 +37,6 @@ const OPPOSITE_DIRECTION_FACTOR = 0.65;
 /** From this size in points, twice the size makes a section about 15% better. */
 const SMALL_FONT_SIZE = 7;
 const SIZE_EXPONENT = 0.2;
-
-function sampleEvenly<Item>(items: Item[], maxCount: number): Item[] {
-  const step = Math.ceil(items.length / maxCount);
-  return items.filter((_, index) => index % step === 0);
-}
 
 /** Drops options that neither their wording and distance nor a repeated offset justify. */
 function selectJustified(options: NameOption[], usual: Placement | null): NameOption[] {

@@ -1,11 +1,12 @@
-import { type DocumentLayout, filterCaptionTable } from './pairFaces';
+import { filterCaptionTable } from './captionTable';
+import type { DocumentLayout } from './pairFaces';
 import { pairPage } from './pairPage';
 import { DIRECTIONS, isSameOffset, type Placement } from './placement';
 import { learnLineStyle, MIN_PLAUSIBLE_SCORE } from './rankNameLines';
 import type { PageAnalysis } from '../analyzePage';
 import { getBottom } from '../boxes';
 import type { CaptionLine } from '../names/captionLines';
-import { findBest, groupItems } from '../statistics';
+import { findBest, groupItems, sampleEvenly } from '../statistics';
 import { getWordKey } from '../text/embeddedText';
 
 /** Headers and footers are within this share of the page's height from its top or bottom. */
@@ -65,13 +66,10 @@ function listPlacements({ pairings, captionTable }: PageAnalysis): Placement[] {
 /** Returns the placement that most faces share, or null if too few share one. */
 function learnLayout(pages: PageAnalysis[]): DocumentLayout | null {
   const placements = pages.flatMap(listPlacements);
-  const step = Math.ceil(placements.length / MAX_SAMPLE_COUNT);
-  const groups = placements
-    .filter((_, index) => index % step === 0)
-    .map((model) => ({
-      model,
-      count: placements.filter((other) => isSameOffset(other, model)).length,
-    }));
+  const groups = sampleEvenly(placements, MAX_SAMPLE_COUNT).map((model) => ({
+    model,
+    count: placements.filter((other) => isSameOffset(other, model)).length,
+  }));
   const largestGroup = findBest(groups, ({ count }) => count);
   if (!largestGroup || largestGroup.count < MIN_USUAL_COUNT) return null;
 

@@ -1,6 +1,6 @@
-import { type Caption, collectCaptions } from './collectCaptions';
+import type { CaptionTable } from './captionTable';
 import { findSections, type OptionTable, type Section } from './findSections';
-import { type Direction, DIRECTIONS, isSameOffset, type Placement } from './placement';
+import { DIRECTIONS, isSameOffset, mapDirections, type Placement } from './placement';
 import {
   learnLineStyle,
   type LineStyle,
@@ -9,12 +9,9 @@ import {
   type NameOption,
   rankNameLines,
 } from './rankNameLines';
-import { indexBoxes } from '../indexBoxes';
-import { type CaptionLine, getFirstLine } from '../names/captionLines';
+import { getFirstLine } from '../names/captionLines';
 import type { Box } from '../pageScan';
 import { findBest, getSum } from '../statistics';
-
-export type CaptionTable = Record<Direction, Caption[]>;
 
 /** A face with the first line of its name. */
 export type Pairing = Placement & { isDoubtful: boolean };
@@ -31,35 +28,9 @@ const MIN_UNREPEATED_RIVAL_SHARE = 0.6;
 /** The same, for another line of the caption. */
 const MIN_RIVAL_LINE_SHARE = 0.88;
 
-function mapDirections<Value>(getValue: (direction: Direction) => Value): Record<Direction, Value> {
-  return {
-    below: getValue('below'),
-    above: getValue('above'),
-    right: getValue('right'),
-    left: getValue('left'),
-  };
-}
-
 const getTotalScore = (sections: Section[]): number => getSum(sections.map(({ score }) => score));
 const listOptions = (sections: Section[]): NameOption[] =>
   sections.flatMap(({ options }) => options);
-
-export function createCaptionTable(faces: Box[], lines: CaptionLine[]): CaptionTable {
-  const searchLines = indexBoxes(
-    lines.filter((line) => !line.continuesParagraph),
-    ({ box }) => box,
-  );
-  return mapDirections((direction) => collectCaptions(faces, searchLines, direction));
-}
-
-export function filterCaptionTable(
-  table: CaptionTable,
-  predicate: (line: CaptionLine) => boolean,
-): CaptionTable {
-  return mapDirections((direction) =>
-    table[direction].map((caption) => ({ ...caption, lines: caption.lines.filter(predicate) })),
-  );
-}
 
 function rankOptions(captionTable: CaptionTable, layout: DocumentLayout | null): OptionTable {
   return mapDirections((direction) => {

@@ -61,3 +61,14 @@ export function isSameOffset(first: Placement, second: Placement): boolean {
       agreesAt(getRight, getCenterX))
   );
 }
+
+export function mapDirections<Value>(
+  getValue: (direction: Direction) => Value,
+): Record<Direction, Value> {
+  return {
+    below: getValue('below'),
+    above: getValue('above'),
+    right: getValue('right'),
+    left: getValue('left'),
+  };
+}

@@ -1,5 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 
+import { chooseSpelling } from './chooseSpelling';
 import {
   type EmbeddedText,
   findWordRuns,
@@ -19,16 +20,9 @@ const HIGH_CONFIDENCE = 0.9;
 const MIN_TELLING_WORD_LENGTH = 4;
 const MAX_UNREAD_WORD_COUNT = 2;
 
-/** What a broken font mapping leaves in a word: replacement, control and private-use characters. */
-const GARBLED_CHARACTER = /[\ufffd\u0000-\u001f\ue000-\uf8ff]/;
-/** Signs that a text layer has lost or added spaces: "AdaOkafor", "Oka for", "A D A". */
-const SPACING_FAULT = /\p{Ll}{3}\p{Lu}| \p{Ll}|(?:^| )\p{L}(?= |$)/gu;
-
 const CAPITALIZED_WORD = /^\p{Lu}[\p{L}.'’-]*,?$/u;
 
 type Match = { line: TextLine; runs: WordRun[] };
-
-const countMatches = (text: string, pattern: RegExp): number => text.match(pattern)?.length ?? 0;
 
 /** Orders by edit distance. Ties go to the run that also agrees in case, accents and punctuation. */
 function matchLine(line: TextLine, embedded: EmbeddedText): Match {
@@ -104,8 +98,8 @@ function hasUnreadNeighbor(
   );
 }
 
-/** Extends `run` to its whole embedded line, if the rest is a word or two that were not read. */
-function addUnreadWords(run: WordRun, embedded: EmbeddedText, isTaken: boolean[]): WordRun {
+/** Returns the run's whole embedded line if the rest is a word or two that were not read. */
+function addUnreadWords(run: WordRun, embedded: EmbeddedText, isTaken: boolean[]): string {
   const { words } = embedded;
   const lineIndex = words[run.start]?.lineIndex;
   let { start, end } = run;
@@ -113,30 +107,11 @@ function addUnreadWords(run: WordRun, embedded: EmbeddedText, isTaken: boolean[]
   while (words[end]?.lineIndex === lineIndex && !isTaken[end]) end += 1;
 
   const isWholeLine = [start - 1, end].every((index) => words[index]?.lineIndex !== lineIndex);
-  if (!isWholeLine || end - start > run.end - run.start + MAX_UNREAD_WORD_COUNT) return run;
-  return {
-    ...run,
-    start,
-    end,
-    text: words
-      .slice(start, end)
-      .map(({ text }) => text)
-      .join(' '),
-    editDistance: Infinity,
-  };
-}
-
-/** Returns the run's text, unless the text layer is visibly worse than the reading. */
-function chooseText(line: TextLine, run: WordRun): string {
-  const isRespaced = run.end - run.start !== line.wordConfidences.length;
-  const hasSpacingFault =
-    isRespaced &&
-    run.editDistance === 0 &&
-    countMatches(run.text, SPACING_FAULT) > countMatches(line.text, SPACING_FAULT);
-  const hasDigitInWord = /\p{L}\d\p{L}/u.test(run.text) && !/[\d@]/.test(line.text);
-  return hasSpacingFault || hasDigitInWord || GARBLED_CHARACTER.test(run.text)
-    ? line.text
-    : run.text;
+  if (!isWholeLine || end - start > run.end - run.start + MAX_UNREAD_WORD_COUNT) return run.text;
+  return words
+    .slice(start, end)
+    .map(({ text }) => text)
+    .join(' ');
 }
 
 /** Corrects the lines' text from the page's embedded text, and sets their `spelling`. */
@@ -156,10 +131,14 @@ export function correctSpelling(lines: TextLine[], embeddedText: string | null):
     const run = runsByLine.get(line);
     if (!run) return { ...line, spelling: 'absent' };
     if (hasUnreadNeighbor(run, embedded, isTaken)) {
-      const text = chooseText(line, addUnreadWords(run, embedded, isTaken));
+      const text = chooseSpelling(line, addUnreadWords(run, embedded, isTaken));
       return { ...line, text, spelling: 'uncertain' };
     }
     const isClose = run.editDistance <= MAX_CONFIRMED_EDIT_RATIO * getWordKey(run.text).length;
-    return { ...line, text: chooseText(line, run), spelling: isClose ? 'confirmed' : 'uncertain' };
+    return {
+      ...line,
+      text: chooseSpelling(line, run.text),
+      spelling: isClose ? 'confirmed' : 'uncertain',
+    };
   });
 }
