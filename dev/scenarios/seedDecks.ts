@@ -93,7 +93,7 @@ export async function seedDecks(storage: BrowserStorage, deckSeeds: DeckSeed[]):
       entries.map(({ seed, person }) => createImageCopies(person, seed.personIndex)),
     );
     const people = entries.map(({ person }) => person);
-    await deckStore.createDeck({ deck, people }, { imageCopies: imageCopies.flat() });
+    await deckStore.insertDeck({ deck, people }, { imageCopies: imageCopies.flat() });
 
     for (const { person } of entries.filter(({ seed }) => seed.isImageMissing)) {
       await storage.deletePath(person.originalImagePath);

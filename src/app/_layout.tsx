@@ -1,6 +1,6 @@
 import '../../global.css';
 
-export { RootLayout as default } from '@/features/shell/components/RootLayout';
+export { AppLayout as default } from '@/features/shell/components/AppLayout';
 export { CrashScreen as ErrorBoundary } from '@/features/shell/screens/CrashScreen';
 
 /** A link into a deck opens above the tabs, so that Back has somewhere to go. */

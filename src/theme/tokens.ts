@@ -21,8 +21,8 @@ const LIGHT_PALETTE = {
   onScrim: '#FFFFFF',
 };
 
-export type ColorToken = keyof typeof LIGHT_PALETTE;
-export type Palette = Record<ColorToken, string>;
+export type PaletteToken = keyof typeof LIGHT_PALETTE;
+export type Palette = Record<PaletteToken, string>;
 export type ColorScheme = 'light' | 'dark';
 
 const DARK_PALETTE: Palette = {

@@ -215,7 +215,7 @@ describe('Save deck', () => {
 
   it('keeps Review open until the save has ended', async () => {
     const services = await openReview(flawedRoster);
-    const resumeSave = suspendCalls(services.deckStore, 'createDeck');
+    const resumeSave = suspendCalls(services.deckStore, 'insertDeck');
 
     await pressButton(/^Save deck/, 'Close');
     expect(getPathname()).toBe('/import');

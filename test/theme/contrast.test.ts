@@ -1,5 +1,5 @@
 import { TONES } from '@/components/common/tones';
-import { type ColorToken, PALETTES } from '@/theme/tokens';
+import { type PaletteToken, PALETTES } from '@/theme/tokens';
 
 const SURFACES = ['screenBackground', 'cardBackground', 'elevatedBackground'];
 const SURFACE_TEXT_COLORS = ['foreground', 'foregroundMuted', 'accent', 'statusError'];
@@ -11,7 +11,7 @@ const COLOR_PAIRS = [
   ...['accent', 'statusSuccess', 'statusError'].map((fill) => ['onAccent', fill]),
   ['screenBackground', 'foreground'],
   ['onScrim', 'scrim'],
-] as [ColorToken, ColorToken][];
+] as [PaletteToken, PaletteToken][];
 
 /** Relative luminance, as WCAG 2 defines it. */
 function getLuminance(hexColor: string) {

@@ -3,7 +3,7 @@ import { ActivityIndicator, Pressable } from 'react-native';
 
 import type { IconRole } from '@/theme/icons';
 import { usePalette } from '@/theme/ThemeScope';
-import type { ColorToken } from '@/theme/tokens';
+import type { PaletteToken } from '@/theme/tokens';
 import { useIsLargeText } from '@/theme/useIsLargeText';
 
 import { AppIcon } from './AppIcon';
@@ -20,7 +20,7 @@ const VARIANTS = {
   error: TONES.error,
   link: { backgroundClass: '', color: 'accent' },
   destructiveLink: { backgroundClass: '', color: 'statusError' },
-} satisfies Record<string, { backgroundClass: string; color: ColorToken }>;
+} satisfies Record<string, { backgroundClass: string; color: PaletteToken }>;
 
 type ActionButtonProps = {
   label: string;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { usePalette } from '@/theme/ThemeScope';
-import type { ColorToken } from '@/theme/tokens';
+import type { PaletteToken } from '@/theme/tokens';
 
 const VARIANT_CLASSES = {
   studyName: 'font-bold text-[34px] leading-[42px] tracking-[-0.8px]',
@@ -25,7 +25,7 @@ const MAX_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
   title: 2,
 };
 
-type AppTextProps = Omit<TextProps, 'style'> & { variant?: TextVariant; color?: ColorToken };
+type AppTextProps = Omit<TextProps, 'style'> & { variant?: TextVariant; color?: PaletteToken };
 
 export function AppText({
   variant = 'body',

@@ -1,4 +1,4 @@
-import type { ColorToken } from '@/theme/tokens';
+import type { PaletteToken } from '@/theme/tokens';
 
 /** A tinted background, and the text color that has enough contrast on it. */
 export const TONES = {
@@ -7,6 +7,6 @@ export const TONES = {
   success: { backgroundClass: 'bg-statusSuccessTint', color: 'statusSuccess' },
   warning: { backgroundClass: 'bg-statusWarningTint', color: 'statusWarning' },
   error: { backgroundClass: 'bg-statusErrorTint', color: 'statusError' },
-} satisfies Record<string, { backgroundClass: string; color: ColorToken }>;
+} satisfies Record<string, { backgroundClass: string; color: PaletteToken }>;
 
 export type Tone = keyof typeof TONES;

@@ -23,9 +23,9 @@ export interface DeckStore {
   /** Includes the changes requested before this call. An unchanged record keeps its identity. */
   listDecks(): Promise<DeckListing>;
   /** Does nothing if a deck with this id exists, so a repeated save creates no duplicate. */
-  createDeck(record: DeckRecord, options?: SaveOptions): Promise<void>;
+  insertDeck(record: DeckRecord, options?: SaveOptions): Promise<void>;
   /** Applies `update` to the latest record, then deletes the images that it no longer uses. */
-  updateDeck(
+  modifyDeck(
     deckId: string,
     update: (latestRecord: DeckRecord) => DeckRecord,
     options?: SaveOptions,

@@ -41,7 +41,7 @@ export function createDeckStore(storage: DeviceStorage, queue: StorageQueue): De
     return false;
   }
 
-  async function createDeck(record: DeckRecord, options: SaveOptions = {}): Promise<void> {
+  async function insertDeck(record: DeckRecord, options: SaveOptions = {}): Promise<void> {
     const deckId = record.deck.id;
     validateDeckId(deckId);
     if (await deckRecords.readDeck(deckId)) return;
@@ -58,7 +58,7 @@ export function createDeckStore(storage: DeviceStorage, queue: StorageQueue): De
     });
   }
 
-  async function updateDeck(
+  async function modifyDeck(
     deckId: string,
     update: (latestRecord: DeckRecord) => DeckRecord,
     options: SaveOptions = {},
@@ -104,9 +104,9 @@ export function createDeckStore(storage: DeviceStorage, queue: StorageQueue): De
 
   return {
     listDecks: () => queue.runRead(listDecks, { records: [], damagedDecks: [] }),
-    createDeck: (record, options) => queue.runWrite(() => createDeck(record, options)),
-    updateDeck: (deckId, update, options) =>
-      queue.runWrite(() => updateDeck(deckId, update, options)),
+    insertDeck: (record, options) => queue.runWrite(() => insertDeck(record, options)),
+    modifyDeck: (deckId, update, options) =>
+      queue.runWrite(() => modifyDeck(deckId, update, options)),
     deleteDeck: (deckId) => queue.runWrite(() => deleteDeck(deckId)),
     deleteAllData: () => queue.deleteAllData(deckRecords.clearCache),
     cleanUpStorage: () => cleanUpStorage(storage, deckRecords, queue),

@@ -86,7 +86,7 @@ describe('cleanUpStorage', () => {
     jest.spyOn(storage, 'listDirectory').mockImplementation(async (path) => {
       events.push(path);
       if (path !== 'decks/deck-1') return [];
-      change = deckStore.updateDeck('deck-2', (record) => {
+      change = deckStore.modifyDeck('deck-2', (record) => {
         events.push('change');
         return record;
       });

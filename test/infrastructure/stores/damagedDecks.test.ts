@@ -49,7 +49,7 @@ describe.each([
     const services = await launchWithRecord(json);
 
     await storeDeck(services, originalRecord);
-    await expect(services.deckStore.updateDeck('damaged', () => originalRecord)).rejects.toThrow();
+    await expect(services.deckStore.modifyDeck('damaged', () => originalRecord)).rejects.toThrow();
 
     expect(services.storage.records.get('deck:damaged')).toBe(json);
   });

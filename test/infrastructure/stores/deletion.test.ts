@@ -42,7 +42,7 @@ describe('deleteAllData', () => {
   it('leaves no cached record that an update could write back', async () => {
     await services.deckStore.deleteAllData();
 
-    const update = services.deckStore.updateDeck('deck-1', (record) => ({ ...record }));
+    const update = services.deckStore.modifyDeck('deck-1', (record) => ({ ...record }));
 
     await expect(update).rejects.toThrow('cause=missing');
   });

@@ -22,7 +22,7 @@ describe('listDecks', () => {
     const { deckStore } = services.restart();
     const previousListing = await deckStore.listDecks();
 
-    await deckStore.updateDeck('changed', ({ deck }) => ({ deck, people: [] }));
+    await deckStore.modifyDeck('changed', ({ deck }) => ({ deck, people: [] }));
 
     expect((await deckStore.listDecks()).records[0]).toBe(previousListing.records[0]);
   });

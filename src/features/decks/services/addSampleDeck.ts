@@ -19,7 +19,7 @@ export async function addSampleDeck(
       onProgress?.(fraction / 2),
     );
     const record = appendPeople(createEmptyRecord(deck, system.getCurrentTime()), newPeople);
-    await deckStore.createDeck(record, {
+    await deckStore.insertDeck(record, {
       imageCopies,
       onProgress: (fraction) => onProgress?.((1 + fraction) / 2),
     });

@@ -6,7 +6,7 @@ import { clearTemporaryFiles } from '@/features/storage/services/clearTemporaryF
 /** Returns the new deck's id. */
 export async function addEmptyDeck(name: string, { deckStore, system }: Services): Promise<string> {
   const id = system.createId();
-  await deckStore.createDeck(createEmptyRecord({ id, name }, system.getCurrentTime()));
+  await deckStore.insertDeck(createEmptyRecord({ id, name }, system.getCurrentTime()));
   return id;
 }
 
@@ -14,11 +14,11 @@ export function renameDeck(
   { deckId, name }: { deckId: string; name: string },
   { deckStore }: Services,
 ): Promise<void> {
-  return deckStore.updateDeck(deckId, ({ deck, people }) => ({ deck: { ...deck, name }, people }));
+  return deckStore.modifyDeck(deckId, ({ deck, people }) => ({ deck: { ...deck, name }, people }));
 }
 
 export function resetProgress(deckId: string, { deckStore }: Services): Promise<void> {
-  return deckStore.updateDeck(deckId, clearProgress);
+  return deckStore.modifyDeck(deckId, clearProgress);
 }
 
 export async function deleteDeck(deckId: string, services: Services): Promise<void> {

@@ -19,7 +19,7 @@ export async function saveImportAsDeck(
     { id: deckId, name: deckName, sourceFileName },
     services.system.getCurrentTime(),
   );
-  await services.deckStore.createDeck(appendPeople(emptyRecord, newPeople), {
+  await services.deckStore.insertDeck(appendPeople(emptyRecord, newPeople), {
     imageCopies,
     onProgress,
   });
@@ -43,5 +43,5 @@ export async function saveImportIntoDeck(
     );
     return appendPeople({ deck: { ...deck, sourceFileName }, people: updatedPeople }, newPeople);
   };
-  await services.deckStore.updateDeck(deckId, applyImport, { imageCopies, onProgress });
+  await services.deckStore.modifyDeck(deckId, applyImport, { imageCopies, onProgress });
 }

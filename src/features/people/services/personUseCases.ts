@@ -24,7 +24,7 @@ export async function addPerson(
 ): Promise<void> {
   const draft = { ...fields, importedName: null };
   const { newPeople, imageCopies } = await preparePeople(deckId, [draft], services);
-  await services.deckStore.updateDeck(deckId, (record) => appendPeople(record, newPeople), {
+  await services.deckStore.modifyDeck(deckId, (record) => appendPeople(record, newPeople), {
     imageCopies,
   });
 }
@@ -35,7 +35,7 @@ export async function editPerson(
   services: Services,
 ): Promise<void> {
   const prepared = photo && (await prepareImages(deckId, photo, services));
-  await services.deckStore.updateDeck(
+  await services.deckStore.modifyDeck(
     deckId,
     (record) => patchPerson(record, personId, () => ({ ...fields, ...prepared?.images })),
     { imageCopies: prepared?.imageCopies },
@@ -46,7 +46,7 @@ export async function deletePerson(
   { deckId, personId }: PersonKey,
   services: Services,
 ): Promise<void> {
-  await services.deckStore.updateDeck(deckId, ({ deck, people }) => ({
+  await services.deckStore.modifyDeck(deckId, ({ deck, people }) => ({
     deck,
     people: people.filter((person) => person.id !== personId),
   }));
@@ -57,5 +57,5 @@ export function prioritizePerson(
   { deckId, personId }: PersonKey,
   { deckStore }: Services,
 ): Promise<void> {
-  return deckStore.updateDeck(deckId, (record) => prioritizeIntroduction(record, personId));
+  return deckStore.modifyDeck(deckId, (record) => prioritizeIntroduction(record, personId));
 }

@@ -7,7 +7,7 @@ export function saveStudyProgress(
   sessionRecord: DeckRecord,
   { deckStore }: Services,
 ): Promise<void> {
-  return deckStore.updateDeck(sessionRecord.deck.id, (latestRecord) =>
+  return deckStore.modifyDeck(sessionRecord.deck.id, (latestRecord) =>
     copyProgress(sessionRecord, latestRecord),
   );
 }

@@ -15,21 +15,21 @@ beforeEach(async () => {
 });
 
 function renameDeck(name: string, deckId = 'deck-1') {
-  return services.deckStore.updateDeck(deckId, ({ deck, people }) => ({
+  return services.deckStore.modifyDeck(deckId, ({ deck, people }) => ({
     deck: { ...deck, name },
     people,
   }));
 }
 
 function updateFirstPerson(changes: Partial<Person>) {
-  return services.deckStore.updateDeck('deck-1', ({ deck, people }) => ({
+  return services.deckStore.modifyDeck('deck-1', ({ deck, people }) => ({
     deck,
     people: people.map((person, index) => (index === 0 ? { ...person, ...changes } : person)),
   }));
 }
 
 function addPerson(person: Person) {
-  return services.deckStore.updateDeck(
+  return services.deckStore.modifyDeck(
     person.deckId,
     ({ deck, people }) => ({ deck, people: [...people, person] }),
     { imageCopies: createImageCopies(services, [person]) },
@@ -101,7 +101,7 @@ describe('an update without images', () => {
   it('writes nothing if it returns the same record', async () => {
     const writeRecord = jest.spyOn(services.storage, 'writeRecord');
 
-    await services.deckStore.updateDeck('deck-1', (latestRecord) => latestRecord);
+    await services.deckStore.modifyDeck('deck-1', (latestRecord) => latestRecord);
 
     expect(writeRecord).not.toHaveBeenCalled();
   });
@@ -117,7 +117,7 @@ describe('an update with images', () => {
   it("deletes a removed person's images, also when free space is low", async () => {
     services.storage.setFreeSpace(0);
 
-    await services.deckStore.updateDeck('deck-1', ({ deck, people }) => ({
+    await services.deckStore.modifyDeck('deck-1', ({ deck, people }) => ({
       deck,
       people: people.slice(2),
     }));
@@ -131,7 +131,7 @@ describe('an update with images', () => {
   it('stores no copy that the new record does not use', async () => {
     const imageCopies = createImageCopies(services, [buildPerson({ id: 'unused' })]);
 
-    await services.deckStore.updateDeck('deck-1', (latest) => ({ ...latest }), { imageCopies });
+    await services.deckStore.modifyDeck('deck-1', (latest) => ({ ...latest }), { imageCopies });
 
     expect(services.storage.listFiles()).toHaveLength(6);
   });

@@ -5,7 +5,7 @@ import { decodeImage } from '@test/fakes/fakeImages';
 import { buildDeckRecord } from '@test/fixtures/buildDeckRecord';
 import { createImageCopies, readStoredDeck, storeDeck } from '@test/fixtures/storeDeck';
 
-describe('createDeck', () => {
+describe('insertDeck', () => {
   it('stores the record under one key, with its schema version', async () => {
     const services = createFakeServices();
 
@@ -90,7 +90,7 @@ describe('createDeck', () => {
   it('refuses a person whose image has no copy', async () => {
     const { deckStore } = createFakeServices();
 
-    await expect(deckStore.createDeck(buildDeckRecord())).rejects.toThrow(
+    await expect(deckStore.insertDeck(buildDeckRecord())).rejects.toThrow(
       'no entry in imageCopies',
     );
   });
@@ -111,7 +111,7 @@ describe('the free-space check', () => {
       sourceUri: services.storage.writeCacheFile('jpg', '{}', 1000),
     }));
     services.storage.setFreeSpace(freeBytes);
-    return { services, saveDeck: () => services.deckStore.createDeck(record, { imageCopies }) };
+    return { services, saveDeck: () => services.deckStore.insertDeck(record, { imageCopies }) };
   }
 
   it('refuses a save that is one byte too large, before any write', async () => {
@@ -142,7 +142,7 @@ describe('a save of many people', () => {
     const record = buildDeckRecord({ personCount: 500 });
     const fractions: number[] = [];
 
-    await services.deckStore.createDeck(record, {
+    await services.deckStore.insertDeck(record, {
       imageCopies: createImageCopies(services, record.people),
       onProgress: (fraction) => fractions.push(fraction),
     });

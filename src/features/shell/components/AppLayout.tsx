@@ -34,7 +34,7 @@ function createQueryClient(): QueryClient {
   });
 }
 
-export function RootLayout(): ReactElement | null {
+export function AppLayout(): ReactElement | null {
   const [queryClient] = useState(createQueryClient);
   const areFontsLoaded = useAppFonts();
   const isStarted = useStartup();
