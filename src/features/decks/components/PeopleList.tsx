@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useDeferredValue, useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { FormScrollView } from '@/components/forms/FormScrollView';
@@ -34,7 +34,7 @@ export function PeopleList({ people, children }: PeopleListProps): ReactElement 
       keyExtractor={(person) => person.id}
       renderItem={({ item }) => <PersonRow person={item} isNext={item.id === nextPersonId} />}
       renderScrollComponent={FormScrollView}
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: SCREEN_PADDING }}
       ListHeaderComponent={

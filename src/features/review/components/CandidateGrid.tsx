@@ -60,7 +60,7 @@ export function CandidateGrid({ store, onShowOnPage, children }: CandidateGridPr
         </View>
       )}
       renderScrollComponent={FormScrollView}
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{
         paddingHorizontal: SCREEN_PADDING - CELL_PADDING,
