@@ -13,6 +13,7 @@ import {
   pressButton,
   pressControl,
   queryButton,
+  waitUntilIdle,
 } from '@test/support/interactions';
 import { getPathname, launchApp, openDeck } from '@test/support/launchApp';
 
@@ -47,6 +48,34 @@ describe('Add person', () => {
     await pressButton('Save');
 
     expect(await readStoredPeople(services)).toMatchObject([{ crop: null }]);
+  });
+
+  /** Picks a photo whose face detection lasts until the returned function is called. */
+  async function startLoadingPhoto(services) {
+    let finishDetection = () => {};
+    services.faceService.detectFaces = () =>
+      new Promise((resolve) => (finishDetection = () => resolve([])));
+    services.mediaPicker.queuePhoto({});
+    await pressButton('Library');
+    return () => finishDetection();
+  }
+
+  it('cannot be saved while a photo is loading', async () => {
+    await startLoadingPhoto(await fillForm());
+
+    expect(getButton('Save')).toBeDisabled();
+  });
+
+  it('deletes a photo that finishes loading after the form was closed', async () => {
+    const services = await openForm();
+    const finishLoading = await startLoadingPhoto(services);
+    jest.spyOn(services.storage, 'clearCache').mockResolvedValue();
+    await pressButton('Back');
+
+    finishLoading();
+    await waitUntilIdle();
+
+    expect(services.storage.listCacheFiles()).toEqual([]);
   });
 
   it('asks for the missing photo and name', async () => {

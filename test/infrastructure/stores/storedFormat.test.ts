@@ -18,7 +18,7 @@ it('stores even an empty deck as more than 1,024 characters, which iOS replaces 
   await storeDeck(services, buildDeckRecord({ personCount: 0 }));
 
   const [storedValue] = services.storage.records.values();
-  expect(storedValue.length).toBeGreaterThan(1024);
+  expect(storedValue?.length).toBeGreaterThan(1024);
 });
 
 // Installed apps hold data in this format, so a schema change adds a fixture and never edits one.

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useIsMutating } from '@tanstack/react-query';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { View } from 'react-native';
@@ -59,6 +60,8 @@ export function PersonForm({
   });
   const submitForm = handleSubmit((values) => saveAction.run(values));
 
+  // True while a picked photo is loading too, which a save would otherwise leave out.
+  const isBusy = useIsMutating() > 0;
   const isFinished = saveAction.isDone || isDeleted;
   useEffect(() => {
     if (isFinished) closeScreen();
@@ -117,7 +120,7 @@ export function PersonForm({
         <ActionButton
           label={strings.common.save}
           onPress={() => submitForm()}
-          isBusy={saveAction.isRunning || isFinished}
+          isBusy={isBusy || isFinished}
         />
       </ScreenFooter>
       <LeaveGuard

@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import { useEffect } from 'react';
 
 import type { PhotoDraft } from '@/domain/entities/photoDraft';
@@ -18,10 +19,15 @@ type PhotoPicker = {
 
 export function usePhotoPicker(onPhoto: (photo: PhotoDraft) => void): PhotoPicker {
   const services = useServices();
+  const navigation = useNavigation();
   const { run, isPending, error, reset } = useExclusiveMutation(
     async (getPhotoUri: () => Promise<string | null>) => {
       const photoUri = await getPhotoUri();
-      if (photoUri !== null) onPhoto(await loadPhoto(photoUri, services));
+      if (photoUri === null) return;
+      const photo = await loadPhoto(photoUri, services);
+      // A form that was closed meanwhile has already cleared the cache.
+      if (navigation.isFocused()) onPhoto(photo);
+      else await services.storage.deleteCacheFile(photo.originalUri);
     },
   );
 
