@@ -1,5 +1,6 @@
 import { Asset } from 'expo-asset';
 
+import { MAX_THUMBNAIL_SIDE } from '@/constants/limits';
 import type { Rect, Size } from '@/domain/entities/geometry';
 import { SAMPLE_PEOPLE } from '@/features/decks/samplePeople';
 
@@ -45,8 +46,10 @@ export function getPortraitRect({ width, height }: Size): Rect {
 /** Returns a JPEG with the aspect ratio of `size`, and the portrait at `getPortraitRect(size)`. */
 export async function drawPhoto(personIndex: number, size: Size): Promise<Blob> {
   // Encoding every square photo again would take most of a scenario's start.
-  if (size.width === size.height)
-    return fetchBundledImage(getSamplePerson(personIndex).imageModule);
+  if (size.width === size.height) {
+    const { imageModule, thumbnailModule } = getSamplePerson(personIndex);
+    return fetchBundledImage(size.width > MAX_THUMBNAIL_SIDE ? imageModule : thumbnailModule);
+  }
 
   const portrait = await loadPortrait(personIndex);
   const context = createCanvasContext(size);

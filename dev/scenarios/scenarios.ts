@@ -70,6 +70,7 @@ export function getScenarios(query: URLSearchParams): Record<string, Scenario> {
     loading: { storeStorage: { listRecordKeys: waitForever } },
     'load-failure': { storeStorage: { listRecordKeys: rejectWithFault } },
     'save-failure': { decks, storeStorage: { writeRecord: rejectWithFault } },
+    'save-slow': { storeStorage: { moveFile: waitForever } },
     'low-storage': { decks: [BIOLOGY_DECK], storeStorage: { getFreeSpace: async () => 0 } },
     crash: { decks, storage: { getFileUri: throwFault } },
 

@@ -1,6 +1,8 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { MAX_THUMBNAIL_SIDE } from '@/constants/limits';
+
 import { type Portrait, renderPortrait } from './renderPortrait';
 
 /** Must equal `SAMPLE_IMAGE_SIZE` in `src/features/decks/samplePeople.ts`. */
@@ -62,9 +64,13 @@ const PORTRAITS: Portrait[] = [
 ];
 
 export async function writeSamplePortraits(outputDirectory: string): Promise<void> {
-  await mkdir(outputDirectory, { recursive: true });
+  const thumbnailDirectory = path.join(outputDirectory, 'thumbnails');
+  await mkdir(thumbnailDirectory, { recursive: true });
   for (const [index, portrait] of PORTRAITS.entries()) {
+    const fileName = `${portrait.head}.jpg`;
     const image = await renderPortrait(portrait, index, PORTRAIT_SIDE);
-    await writeFile(path.join(outputDirectory, `${portrait.head}.jpg`), image);
+    const thumbnail = await renderPortrait(portrait, index, MAX_THUMBNAIL_SIDE);
+    await writeFile(path.join(outputDirectory, fileName), image);
+    await writeFile(path.join(thumbnailDirectory, fileName), thumbnail);
   }
 }

@@ -49,7 +49,10 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
     steps: ['Reset progress', 'Reset'],
   },
   'decks-new-invalid': { scenario: 'empty', steps: ['New empty deck', 'Create deck'] },
-  'decks-sample-progress': { scenario: 'empty', steps: ['Add sample deck'] },
+  'decks-sample-progress': {
+    scenario: 'save-slow',
+    steps: ['Add sample deck', waitForText(/^Saving/)],
+  },
   'decks-sample-failure': {
     scenario: 'low-storage',
     steps: ['Add sample deck', waitForText('Try again')],
@@ -86,6 +89,10 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
   'review-save-failure': {
     scenario: 'low-storage',
     steps: [...OPEN_REVIEW, /^Save deck/, waitForText(/low on storage/)],
+  },
+  'review-saving': {
+    scenario: 'save-slow',
+    steps: [...OPEN_REVIEW, /^Save deck/, waitForText(/^Saving/)],
   },
   'review-discard': { scenario: 'review', steps: [...OPEN_REVIEW, 'Close'] },
   'review-update': { scenario: 'decks', path: BIOLOGY, steps: OPEN_UPDATE },

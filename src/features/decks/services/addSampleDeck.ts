@@ -6,7 +6,6 @@ import { strings } from '@/strings';
 
 import { SAMPLE_IMAGE_SIZE, SAMPLE_PEOPLE } from '../samplePeople';
 
-/** Creating the thumbnails takes the first half of the reported progress, and saving the second. */
 export async function addSampleDeck(
   { onProgress }: { onProgress?: (fraction: number) => void },
   services: Services,
@@ -15,14 +14,9 @@ export async function addSampleDeck(
   const deck = { id: system.createId(), name: strings.decks.sampleName, isSample: true };
   try {
     const drafts = await loadSampleDrafts(services);
-    const { newPeople, imageCopies } = await preparePeople(deck.id, drafts, services, (fraction) =>
-      onProgress?.(fraction / 2),
-    );
+    const { newPeople, imageCopies } = await preparePeople(deck.id, drafts, services);
     const record = appendPeople(createEmptyRecord(deck, system.getCurrentTime()), newPeople);
-    await deckStore.insertDeck(record, {
-      imageCopies,
-      onProgress: (fraction) => onProgress?.((1 + fraction) / 2),
-    });
+    await deckStore.insertDeck(record, { imageCopies, onProgress });
   } finally {
     await clearTemporaryFiles(services);
   }
@@ -30,7 +24,7 @@ export async function addSampleDeck(
 
 function loadSampleDrafts({ storage }: Services): Promise<PersonDraft[]> {
   return Promise.all(
-    SAMPLE_PEOPLE.map(async ({ name, imageModule }) => ({
+    SAMPLE_PEOPLE.map(async ({ name, imageModule, thumbnailModule }) => ({
       name,
       importedName: null,
       note: '',
@@ -39,7 +33,7 @@ function loadSampleDrafts({ storage }: Services): Promise<PersonDraft[]> {
         originalSize: SAMPLE_IMAGE_SIZE,
         storedOriginalPath: null,
         crop: null,
-        thumbnailUri: null,
+        thumbnailUri: await storage.loadBundledImage(thumbnailModule),
       },
     })),
   );

@@ -14,14 +14,12 @@ export async function preparePeople(
   deckId: string,
   drafts: PersonDraft[],
   services: Services,
-  onProgress?: (fraction: number) => void,
 ): Promise<PreparedPeople> {
   const prepared: PreparedPeople = { newPeople: [], imageCopies: [] };
   for (const { photo, ...fields } of drafts) {
     const { images, imageCopies } = await prepareImages(deckId, photo, services);
     prepared.newPeople.push({ id: services.system.createId(), ...fields, ...images });
     prepared.imageCopies.push(...imageCopies);
-    onProgress?.(prepared.newPeople.length / drafts.length);
   }
   return prepared;
 }

@@ -6,17 +6,20 @@ import { ScreenFooter } from '@/components/common/ScreenFooter';
 import { isAwaitingIntroduction } from '@/domain/decks/progress';
 import { isReadyForNewFace } from '@/domain/schedulers/introductions';
 import type { StudySession } from '@/domain/schedulers/studySession';
+import { useIsElapsed } from '@/hooks/useIsElapsed';
 import { strings } from '@/strings';
 
-import { useInputLock } from '../hooks/useInputLock';
 import type { StudyActions } from '../hooks/useStudySession';
+
+/** The buttons replace each other in place, so a double tap's second tap would press the next one. */
+const INPUT_LOCK_MS = 300;
 
 const text = strings.study;
 
 type StudyControlsProps = { session: StudySession; actions: StudyActions };
 
 export function StudyControls({ session, actions }: StudyControlsProps): ReactElement {
-  const isLocked = useInputLock(session);
+  const isLocked = !useIsElapsed(INPUT_LOCK_MS, session);
   const { people } = session.record;
   const isAddFaceSuggested = isReadyForNewFace(people);
 
