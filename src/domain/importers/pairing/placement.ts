@@ -21,7 +21,7 @@ export type Placement = { face: Box; line: CaptionLine; direction: Direction };
 /** In face heights: how far a caption can be from its face, unless the offset repeats. */
 const MAX_SINGLE_FACE_GAP = 1.5;
 /** In face sizes: how much two offsets differ when faces sit differently in their photos. */
-const MAX_OFFSET_DIFFERENCE = 0.85;
+const MAX_OFFSET_DIFFERENCE = 0.72;
 const MAX_SIZE_RATIO = 1.35;
 
 export function isVertical(direction: Direction): boolean {
@@ -48,7 +48,7 @@ export function isSameOffset(first: Placement, second: Placement): boolean {
   if (getSizeRatio(first.line.fontSize, second.line.fontSize) > MAX_SIZE_RATIO) return false;
 
   const tolerance =
-    MAX_OFFSET_DIFFERENCE * Math.max(getFaceSize(first.face), getFaceSize(second.face));
+    (MAX_OFFSET_DIFFERENCE * (getFaceSize(first.face) + getFaceSize(second.face))) / 2;
   const agreesAt = (getEdge: (box: Box) => number, getCenter: (box: Box) => number): boolean => {
     const firstOffset = getEdge(first.line.box) - getCenter(first.face);
     const secondOffset = getEdge(second.line.box) - getCenter(second.face);

@@ -18,7 +18,8 @@ const MAX_CONFIRMED_EDIT_RATIO = 0.25;
 const HIGH_CONFIDENCE = 0.9;
 /** Only words of this length tell whether the embedded text agrees with the page. */
 const MIN_TELLING_WORD_LENGTH = 4;
-const MAX_UNREAD_WORD_COUNT = 2;
+/** Two unread words can be a neighbor's whole name. */
+const MAX_UNREAD_WORD_COUNT = 1;
 
 const CAPITALIZED_WORD = /^\p{Lu}[\p{L}.'’-]*,?$/u;
 
@@ -98,7 +99,7 @@ function hasUnreadNeighbor(
   );
 }
 
-/** Returns the run's whole embedded line if the rest is a word or two that were not read. */
+/** Returns the run's whole embedded line if the rest is one word that was not read. */
 function addUnreadWords(run: WordRun, embedded: EmbeddedText, isTaken: boolean[]): string {
   const { words } = embedded;
   const lineIndex = words[run.start]?.lineIndex;
