@@ -1,6 +1,5 @@
 /** Feather glyphs by their meaning in the app. */
 export const ICON_GLYPHS = {
-  add: 'plus',
   addPerson: 'user-plus',
   back: 'arrow-left',
   camera: 'camera',

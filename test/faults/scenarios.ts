@@ -1,4 +1,4 @@
-import { withCrop } from '@/domain/entities/photoDraft';
+import { applyCrop } from '@/domain/entities/photoDraft';
 import { applyAnswer } from '@/domain/schedulers/answerEffects';
 import { addSampleDeck } from '@/features/decks/services/addSampleDeck';
 import {
@@ -80,7 +80,7 @@ export const SCENARIOS = {
       crop: person.crop,
       thumbnailUri: null,
     };
-    const photo = withCrop(storedPhoto, { x: 0, y: 0, w: 0.25, h: 0.2 });
+    const photo = applyCrop(storedPhoto, { x: 0, y: 0, w: 0.25, h: 0.2 });
     return (services) => editPerson({ ...personEdit, photo }, services);
   },
   'replace a photo': async (device) => {

@@ -11,6 +11,7 @@ import {
   ROSTER_NAMES,
 } from '@test/support/importActions';
 import {
+  advanceTime,
   enterText,
   getButton,
   getHeading,
@@ -69,6 +70,16 @@ describe('a person whom the import missed', () => {
     expect(screen.getByText('Page 2')).toBeOnTheScreen();
   });
 
+  it('no longer blocks Save once the render of their page has timed out', async () => {
+    const { pageRenderer, pageTimeoutMs } = await openReview(rosterWithSilhouette);
+    jest.spyOn(pageRenderer, 'renderPage').mockReturnValue(new Promise(() => {}));
+    await pressButton('1 name without a face', 'Elena Petrova');
+
+    await advanceTime(pageTimeoutMs);
+
+    expect(getButton(/^Save deck/)).toBeEnabled();
+  });
+
   it('is reported when their page cannot be rendered', async () => {
     const { pageRenderer } = await openReview(rosterWithSilhouette);
     jest.spyOn(pageRenderer, 'renderPage').mockRejectedValue(new Error('Render failed'));
@@ -112,6 +123,16 @@ describe('Update from PDF', () => {
     await pressButton('More actions', 'Update from PDF', 'Update deck');
 
     expect(await readStoredNames(services)).toEqual(['Dr. O']);
+  });
+
+  it('asks instead of saving when the last edit repeats a name in the deck', async () => {
+    const services = await openUpdate([ada], ['Ada Okafor', 'Ada Okator']);
+    await enterText('Name of face 2', 'Ada Okafor');
+
+    await pressButton(/^Update deck/);
+
+    expect(screen.getAllByText('Same name in deck')).toHaveLength(2);
+    expect(await readStoredNames(services)).toEqual(['Ada Okafor']);
   });
 
   it('recognizes a person once their misread name is corrected', async () => {

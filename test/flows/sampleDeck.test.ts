@@ -11,8 +11,6 @@ import {
 } from '@test/support/interactions';
 import { launchApp } from '@test/support/launchApp';
 
-const decks = [buildDeckRecord()];
-
 describe('the sample deck', () => {
   it('is copied into storage once on a double tap', async () => {
     const services = await launchApp();

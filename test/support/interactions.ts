@@ -5,7 +5,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 type Name = string | RegExp;
 
-/** Together they outlast every animation and `INPUT_LOCK_MS`. React commits after each step. */
+/** Together they outlast every animation and `DOUBLE_TAP_MS`. React commits after each step. */
 const IDLE_STEP_COUNT = 6;
 const IDLE_STEP_MS = 100;
 

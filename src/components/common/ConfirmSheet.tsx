@@ -27,11 +27,11 @@ export function ConfirmSheet({
   ...heading
 }: ConfirmSheetProps): ReactElement {
   // A running action keeps the sheet open, so that its failure is seen.
-  const closeIfIdle = (): void => {
+  const closeSheetIfIdle = (): void => {
     if (!isBusy) onClose();
   };
   return (
-    <Sheet {...heading} onClose={closeIfIdle}>
+    <Sheet {...heading} onClose={closeSheetIfIdle}>
       <ErrorText message={errorMessage} />
       <ActionButton
         variant={heading.tone === 'error' ? 'destructive' : 'filled'}
@@ -39,7 +39,7 @@ export function ConfirmSheet({
         onPress={onConfirm}
         isBusy={isBusy}
       />
-      <ActionButton variant="outlined" label={cancelLabel} onPress={closeIfIdle} />
+      <ActionButton variant="outlined" label={cancelLabel} onPress={closeSheetIfIdle} />
     </Sheet>
   );
 }

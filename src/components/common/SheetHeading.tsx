@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 
 import type { IconRole } from '@/theme/icons';
 import { useIsLargeText } from '@/theme/useIsLargeText';
@@ -12,6 +12,7 @@ export type SheetHeadingProps = { title: string; message?: string; icon?: IconRo
 
 export function SheetHeading({ title, message, icon, tone }: SheetHeadingProps): ReactElement {
   const isLargeText = useIsLargeText();
+  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
   return (
     <View className="gap-2 pb-1">
       {icon && !isLargeText && (

@@ -11,7 +11,8 @@ export function Spinner(): ReactElement {
       <ActivityIndicator
         size="large"
         color={usePalette().accent}
-        aria-label={strings.common.loading}
+        accessible
+        accessibilityLabel={strings.common.loading}
       />
     </View>
   );

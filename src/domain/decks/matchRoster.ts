@@ -5,7 +5,7 @@ import type { Person } from '../entities/person';
 /** `ambiguous`: the name is in the deck, but more than one person or roster entry has it. */
 export type MatchStatus = 'new' | 'existing' | 'ambiguous';
 
-export type RosterMatch = {
+type RosterMatch = {
   /** One status per roster entry, in order. */
   statuses: MatchStatus[];
   /** Imported people, not yet excluded, whom no roster entry names. */

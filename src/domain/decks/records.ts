@@ -1,8 +1,7 @@
 import type { Deck, DeckRecord } from '../entities/deck';
 import { INITIAL_PROGRESS, type Person, type PersonImages } from '../entities/person';
 
-export type NewDeck = Pick<Deck, 'id' | 'name'> &
-  Partial<Pick<Deck, 'isSample' | 'sourceFileName'>>;
+type NewDeck = Pick<Deck, 'id' | 'name'> & Partial<Pick<Deck, 'isSample' | 'sourceFileName'>>;
 
 export type NewPerson = PersonImages & Pick<Person, 'id' | 'name' | 'importedName' | 'note'>;
 

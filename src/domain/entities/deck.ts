@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { personSchema } from './person';
 
-export const deckSchema = z.object({
+const deckSchema = z.object({
   id: z.string(),
   name: z.string(),
   createdAt: z.iso.datetime(),

@@ -11,6 +11,6 @@ export type PhotoDraft = {
   thumbnailUri: string | null;
 };
 
-export function withCrop(photo: PhotoDraft, crop: Rect | null): PhotoDraft {
+export function applyCrop(photo: PhotoDraft, crop: Rect | null): PhotoDraft {
   return { ...photo, crop, thumbnailUri: null };
 }

@@ -35,7 +35,11 @@ export function getCropAccessibilityProps(
     accessibilityRole: 'adjustable',
     'aria-label': strings.crop.areaLabel,
     'aria-valuetext': crop
-      ? strings.crop.formatArea(toPercent(crop.w), toPercent(crop.x), toPercent(crop.y))
+      ? strings.crop.formatArea(
+          convertToPercent(crop.w),
+          convertToPercent(crop.x),
+          convertToPercent(crop.y),
+        )
       : strings.crop.wholePhoto,
     accessibilityActions: Object.entries(strings.crop.actions).map(([name, label]) => ({
       name,
@@ -49,6 +53,6 @@ export function getCropAccessibilityProps(
   };
 }
 
-function toPercent(fraction: number): number {
+function convertToPercent(fraction: number): number {
   return Math.round(fraction * 100);
 }

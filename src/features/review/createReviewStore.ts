@@ -42,10 +42,10 @@ export type ReviewStore = StoreApi<ReviewState & ReviewActions>;
 /** Each cell subscribes to its own entry, so a keystroke renders one cell. */
 export function createReviewStore(roster: RosterImport, deckPeople: Person[]): ReviewStore {
   const { unmatchedNames } = roster;
-  const initial = applyMatches(roster.candidates.map(createEntry), unmatchedNames, deckPeople);
-  // Whether a repeated name is a new person is the user's decision.
-  const entries = initial.entries.map((entry) =>
-    entry.matchStatus === 'ambiguous' ? { ...entry, included: false } : entry,
+  const { entries, unlistedPeople } = applyMatches(
+    roster.candidates.map(createEntry),
+    unmatchedNames,
+    deckPeople,
   );
 
   return createStore<ReviewState & ReviewActions>((set, get) => ({
@@ -55,7 +55,7 @@ export function createReviewStore(roster: RosterImport, deckPeople: Person[]): R
     filter: 'all',
     visibleIndexes: findIndexes(entries, 'all'),
     focusIndex: null,
-    unlistedPeople: initial.unlistedPeople,
+    unlistedPeople,
     excludedIds: [],
 
     changeEntry: (index, change) =>
@@ -111,7 +111,9 @@ function applyMatches(
     unlistedPeople,
     entries: entries.map((entry, index) => {
       const matchStatus = statuses[index] ?? 'new';
-      return matchStatus === entry.matchStatus ? entry : { ...entry, matchStatus };
+      if (matchStatus === entry.matchStatus) return entry;
+      // Whether a repeated name is a new person is the user's decision.
+      return { ...entry, matchStatus, included: entry.included && matchStatus !== 'ambiguous' };
     }),
   };
 }

@@ -17,20 +17,25 @@ export function CropOverlay({
     if (!current) return { left: 0, top: 0, width, height };
     return { left: current.x, top: current.y, width: current.side, height: current.side };
   });
-  // The scrim is the border of a view that covers the image.
-  const scrimStyle = useAnimatedStyle(() => {
-    const current = square.get();
-    return {
-      borderLeftWidth: current ? current.x : 0,
-      borderTopWidth: current ? current.y : 0,
-      borderRightWidth: current ? Math.max(width - current.x - current.side, 0) : 0,
-      borderBottomWidth: current ? Math.max(height - current.y - current.side, 0) : 0,
-    };
-  });
+  const scrimWidth = Math.max(width, height);
 
   return (
     <>
-      <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]} />
+      <View className="absolute inset-0 overflow-hidden">
+        <Animated.View style={[styles.frame, frameStyle]}>
+          {/* A border around the square that is wide enough to reach every edge of the image. */}
+          <View
+            className="absolute border-scrim/60"
+            style={{
+              left: -scrimWidth,
+              top: -scrimWidth,
+              right: -scrimWidth,
+              bottom: -scrimWidth,
+              borderWidth: scrimWidth,
+            }}
+          />
+        </Animated.View>
+      </View>
       <Animated.View style={[styles.frame, frameStyle]}>
         <View className="absolute inset-0 border border-onScrim" />
         <View className="absolute bottom-0 left-1/3 top-0 w-1/3 border-x border-onScrim/40" />
@@ -48,5 +53,4 @@ export function CropOverlay({
 
 const styles = StyleSheet.create({
   frame: { position: 'absolute' },
-  scrim: { borderColor: 'rgba(0, 0, 0, 0.6)' },
 });

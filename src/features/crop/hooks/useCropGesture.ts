@@ -35,8 +35,8 @@ export function useCropGesture(
   onChange: (crop: Rect) => void,
 ): CropGesture {
   const bounds = { width, height };
-  const restingSquare = convertCropToSquare(crop, bounds);
-  const square = useSharedValue(crop && restingSquare);
+  const committedSquare = convertCropToSquare(crop, bounds);
+  const square = useSharedValue(crop && committedSquare);
   const draggedCorner = useSharedValue<Corner | null>(null);
 
   useEffect(() => {
@@ -58,7 +58,7 @@ export function useCropGesture(
       draggedCorner.set(findCorner(frame, x - margin, (y - margin) * stretch, CORNER_TOUCH_RADIUS));
     })
     .onChange(({ changeX, changeY }) => {
-      const currentSquare = square.get() ?? restingSquare;
+      const currentSquare = square.get() ?? committedSquare;
       const corner = draggedCorner.get();
       square.set(
         corner
@@ -66,14 +66,14 @@ export function useCropGesture(
           : moveSquare(currentSquare, changeX, changeY, bounds),
       );
     })
-    .onEnd(() => scheduleOnRN(commitSquare, square.get() ?? restingSquare));
+    .onEnd(() => scheduleOnRN(commitSquare, square.get() ?? committedSquare));
 
   const pinchGesture = Gesture.Pinch()
     .withTestId('crop-pinch')
     .onChange(({ scaleChange }) => {
-      square.set(scaleSquare(square.get() ?? restingSquare, scaleChange, bounds));
+      square.set(scaleSquare(square.get() ?? committedSquare, scaleChange, bounds));
     })
-    .onEnd(() => scheduleOnRN(commitSquare, square.get() ?? restingSquare));
+    .onEnd(() => scheduleOnRN(commitSquare, square.get() ?? committedSquare));
 
   return { gesture: Gesture.Simultaneous(dragGesture, pinchGesture), square };
 }

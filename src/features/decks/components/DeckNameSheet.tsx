@@ -33,7 +33,7 @@ export function DeckNameSheet({
     defaultValues: { name: initialName },
   });
   const submitName = handleSubmit(({ name }) => action.run(name));
-  const closeOrAsk = (): void => {
+  const requestClose = (): void => {
     if (getValues('name') === initialName) onClose();
     else setIsDiscarding(true);
   };
@@ -42,7 +42,7 @@ export function DeckNameSheet({
     return <DiscardSheet onDiscard={onClose} onClose={() => setIsDiscarding(false)} />;
   }
   return (
-    <Sheet title={title} onClose={closeOrAsk}>
+    <Sheet title={title} onClose={requestClose}>
       <FormField
         control={control}
         name="name"

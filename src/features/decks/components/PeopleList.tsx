@@ -1,5 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import {
+  type ReactElement,
+  type ReactNode,
+  useDeferredValue,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
@@ -20,6 +27,7 @@ type PeopleListProps = {
 };
 
 export function PeopleList({ people, children }: PeopleListProps): ReactElement {
+  const listRef = useRef<FlashListRef<Person>>(null);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const matchingPeople = useMemo(
@@ -30,6 +38,7 @@ export function PeopleList({ people, children }: PeopleListProps): ReactElement 
 
   return (
     <FlashList
+      ref={listRef}
       data={matchingPeople}
       keyExtractor={(person) => person.id}
       renderItem={({ item }) => <PersonRow person={item} isNext={item.id === nextPersonId} />}
@@ -45,7 +54,10 @@ export function PeopleList({ people, children }: PeopleListProps): ReactElement 
             label={strings.deck.search}
             clearLabel={strings.deck.clearSearch}
             query={query}
-            onChange={setQuery}
+            onChange={(text) => {
+              setQuery(text);
+              listRef.current?.scrollToTop();
+            }}
           />
         </View>
       }

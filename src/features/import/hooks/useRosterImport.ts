@@ -6,7 +6,7 @@ import { useServices } from '@/hooks/useServices';
 
 import { importRoster } from '../pipeline/importRoster';
 
-export type ImportState =
+type ImportState =
   | { status: 'running'; progress: ImportProgress | null }
   | { status: 'done'; roster: RosterImport }
   | { status: 'failed'; failure: ImportFailure };

@@ -8,7 +8,7 @@ import { ErrorText } from '@/components/common/ErrorText';
 import { Portrait } from '@/components/common/Portrait';
 import { Sheet } from '@/components/common/Sheet';
 import { Spinner } from '@/components/common/Spinner';
-import { type PhotoDraft, withCrop } from '@/domain/entities/photoDraft';
+import { type PhotoDraft, applyCrop } from '@/domain/entities/photoDraft';
 import { openCropScreen } from '@/features/crop/cropRequest';
 import { useServices } from '@/hooks/useServices';
 import { strings } from '@/strings';
@@ -26,13 +26,13 @@ export function PhotoField({ photo, onChange, errorMessage }: PhotoFieldProps): 
   const picker = usePhotoPicker(onChange);
   const { cameraDenied } = strings.people;
 
-  const cropOrPick = (): void => {
+  const cropOrPickPhoto = (): void => {
     if (!photo) return picker.pickPhoto();
     openCropScreen({
       imageUri: photo.originalUri,
       imageSize: photo.originalSize,
       crop: photo.crop,
-      onDone: (crop) => onChange(withCrop(photo, crop)),
+      onDone: (crop) => onChange(applyCrop(photo, crop)),
     });
   };
 
@@ -42,7 +42,7 @@ export function PhotoField({ photo, onChange, errorMessage }: PhotoFieldProps): 
         role="button"
         aria-label={photo ? strings.people.cropPhoto : strings.people.choosePhoto}
         disabled={picker.isLoading}
-        onPress={cropOrPick}
+        onPress={cropOrPickPhoto}
         className="w-[200px] self-center active:opacity-80"
       >
         {photo && !picker.isLoading ? (

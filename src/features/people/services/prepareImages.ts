@@ -5,7 +5,7 @@ import type { PhotoDraft } from '@/domain/entities/photoDraft';
 import { getImagePath, type ImageCopy } from '@/domain/repositories/DeckStore';
 import type { Services } from '@/domain/services/Services';
 
-export type PreparedImages = { images: PersonImages; imageCopies: ImageCopy[] };
+type PreparedImages = { images: PersonImages; imageCopies: ImageCopy[] };
 
 /** Returns a person's image fields, and the files that the store must copy for them. */
 export async function prepareImages(

@@ -7,7 +7,7 @@ import { prepareImages } from './prepareImages';
 
 export type PersonDraft = Pick<NewPerson, 'name' | 'importedName' | 'note'> & { photo: PhotoDraft };
 
-export type PreparedPeople = { newPeople: NewPerson[]; imageCopies: ImageCopy[] };
+type PreparedPeople = { newPeople: NewPerson[]; imageCopies: ImageCopy[] };
 
 /** Gives each draft an id and image paths. One image is decoded at a time, to bound memory. */
 export async function preparePeople(

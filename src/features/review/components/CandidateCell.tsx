@@ -3,7 +3,7 @@ import { type TextInput, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { TextBox } from '@/components/forms/TextBox';
-import { withCrop } from '@/domain/entities/photoDraft';
+import { applyCrop } from '@/domain/entities/photoDraft';
 import { getEntryName, needsCheck, renameEntry } from '@/domain/review/reviewEntry';
 import { openCropScreen } from '@/features/crop/cropRequest';
 import { strings } from '@/strings';
@@ -57,7 +57,7 @@ export const CandidateCell = memo(function CandidateCell({
             imageSize: photo.originalSize,
             crop: photo.crop,
             onDone: (crop) =>
-              changeEntry(index, (current) => ({ ...current, photo: withCrop(photo, crop) })),
+              changeEntry(index, (current) => ({ ...current, photo: applyCrop(photo, crop) })),
           })
         }
       />

@@ -15,6 +15,9 @@ import { CandidateCell } from './CandidateCell';
 /** Half of the gap between two cells. */
 const CELL_PADDING = 6;
 
+/** Taller than a row, so that the row after the focused one is always mounted. */
+const DRAW_DISTANCE = 400;
+
 type CandidateGridProps = {
   store: ReviewStore;
   onShowOnPage: (index: number) => void;
@@ -34,10 +37,9 @@ export function CandidateGrid({ store, onShowOnPage, children }: CandidateGridPr
   const focusNextName = useCallback(
     (index: number) => {
       const state = store.getState();
-      const listIndex = state.visibleIndexes.indexOf(index) + 1;
-      const nextIndex = state.visibleIndexes[listIndex];
+      const nextIndex = state.visibleIndexes[state.visibleIndexes.indexOf(index) + 1];
       if (nextIndex === undefined) return Keyboard.dismiss();
-      void listRef.current?.scrollToIndex({ index: listIndex });
+      // The scroll view brings the focused field above the keyboard.
       state.requestFocus(nextIndex);
     },
     [store],
@@ -49,6 +51,7 @@ export function CandidateGrid({ store, onShowOnPage, children }: CandidateGridPr
       data={visibleIndexes}
       keyExtractor={String}
       numColumns={columnCount}
+      drawDistance={DRAW_DISTANCE}
       renderItem={({ item }) => (
         <View className="flex-1" style={{ padding: CELL_PADDING }}>
           <CandidateCell

@@ -12,11 +12,10 @@ import { Spinner } from '@/components/common/Spinner';
 import { mapToRegion } from '@/domain/entities/geometry';
 import { getContextRegion } from '@/domain/review/pageRegions';
 import { getEntryName, type ReviewEntry } from '@/domain/review/reviewEntry';
-import { renderPageRegion } from '@/features/import/pipeline/renderPageRegion';
-import { useServices } from '@/hooks/useServices';
 import { strings } from '@/strings';
 
 import type { ReviewStore } from '../createReviewStore';
+import { useRegionRenderer } from '../hooks/useRegionRenderer';
 
 const EXCERPT_SIDE = 1200;
 const SHEET_PADDING = 44;
@@ -70,13 +69,13 @@ export function PageExcerptSheet({
 }
 
 function PageExcerpt({ entry, pdfUri }: { entry: ReviewEntry; pdfUri: string }): ReactElement {
-  const { pageRenderer } = useServices();
+  const renderRegion = useRegionRenderer(pdfUri);
   const { width, height } = useWindowDimensions();
   const { pageIndex, faceRect, captionRect } = entry;
   const region = getContextRegion(faceRect, captionRect);
   const { data: image, isError } = useQuery({
     queryKey: ['pageExcerpt', pdfUri, pageIndex, region],
-    queryFn: () => renderPageRegion(pdfUri, pageIndex, region, EXCERPT_SIDE, pageRenderer),
+    queryFn: () => renderRegion(pageIndex, region, EXCERPT_SIDE),
     gcTime: 0,
   });
   const maxSize = { width: width - SHEET_PADDING, height: height * 0.42 };

@@ -59,6 +59,7 @@ export function RosterReview({ pdf, roster, target }: RosterReviewProps): ReactE
           <RoundButton
             icon="menu"
             label={strings.common.moreActions}
+            isDisabled={save.action.isRunning}
             onPress={() => setIsMenuOpen(true)}
           />
         }

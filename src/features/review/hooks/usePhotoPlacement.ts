@@ -4,12 +4,11 @@ import type { UnmatchedName } from '@/domain/entities/rosterImport';
 import { proposeCrop } from '@/domain/photos/cropSquare';
 import { getContextRegion } from '@/domain/review/pageRegions';
 import { openCropScreen } from '@/features/crop/cropRequest';
-import { renderPageRegion } from '@/features/import/pipeline/renderPageRegion';
 import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
-import { useServices } from '@/hooks/useServices';
 import { strings } from '@/strings';
 
 import type { ReviewStore } from '../createReviewStore';
+import { useRegionRenderer } from './useRegionRenderer';
 
 const PORTRAIT_SIDE = 1024;
 
@@ -19,7 +18,7 @@ const DEFAULT_FACE_RECT: Rect = { x: 0.43, y: 0.43, w: 0.14, h: 0.14 };
 /** `name` is null when the user adds someone whose caption was not read either. */
 export type PlacementTarget = { pageIndex: number; name: UnmatchedName | null };
 
-export type PhotoPlacement = {
+type PhotoPlacement = {
   startPlacement: (target: PlacementTarget) => void;
   isRendering: boolean;
   hasFailed: boolean;
@@ -27,18 +26,12 @@ export type PhotoPlacement = {
 
 /** Adds a person whom the import missed: the user puts the crop square on the page. */
 export function usePhotoPlacement(store: ReviewStore, pdfUri: string): PhotoPlacement {
-  const { pageRenderer } = useServices();
+  const renderRegion = useRegionRenderer(pdfUri);
 
   // The original is the marked square alone, because the page around it shows the name.
-  const addition = useExclusiveMutation(
+  const addEntryMutation = useExclusiveMutation(
     async ({ pageIndex, name, photoRect }: PlacementTarget & { photoRect: Rect }) => {
-      const image = await renderPageRegion(
-        pdfUri,
-        pageIndex,
-        photoRect,
-        PORTRAIT_SIDE,
-        pageRenderer,
-      );
+      const image = await renderRegion(pageIndex, photoRect, PORTRAIT_SIDE);
       store.getState().addEntry(
         {
           pageIndex,
@@ -63,30 +56,28 @@ export function usePhotoPlacement(store: ReviewStore, pdfUri: string): PhotoPlac
     },
   );
 
-  const opening = useExclusiveMutation(async ({ pageIndex, name }: PlacementTarget) => {
-    addition.reset();
+  const openPageMutation = useExclusiveMutation(async ({ pageIndex, name }: PlacementTarget) => {
+    addEntryMutation.reset();
     const region = name ? getContextRegion(name.expectedFaceRect, name.captionRect) : FULL_RECT;
     const faceRect = name ? mapToRegion(name.expectedFaceRect, region) : DEFAULT_FACE_RECT;
-    const image = await renderPageRegion(
-      pdfUri,
-      pageIndex,
-      region,
-      MAX_ORIGINAL_SIDE,
-      pageRenderer,
-    );
+    const image = await renderRegion(pageIndex, region, MAX_ORIGINAL_SIDE);
     openCropScreen({
       imageUri: image.uri,
       imageSize: image.size,
       crop: proposeCrop([faceRect], image.size),
       placementTitle: name?.nameText ?? strings.review.missing.placeTitle,
       onDone: (crop) =>
-        addition.run({ pageIndex, name, photoRect: mapFromRegion(crop ?? FULL_RECT, region) }),
+        addEntryMutation.run({
+          pageIndex,
+          name,
+          photoRect: mapFromRegion(crop ?? FULL_RECT, region),
+        }),
     });
   });
 
   return {
-    startPlacement: opening.run,
-    isRendering: opening.isPending || addition.isPending,
-    hasFailed: opening.error !== null || addition.error !== null,
+    startPlacement: openPageMutation.run,
+    isRendering: openPageMutation.isPending || addEntryMutation.isPending,
+    hasFailed: openPageMutation.error !== null || addEntryMutation.error !== null,
   };
 }

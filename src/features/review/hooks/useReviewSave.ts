@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { getDeckHref } from '@/constants/hrefs';
 import { MAX_PEOPLE_PER_DECK } from '@/constants/limits';
@@ -15,7 +16,7 @@ import { collapseWhitespace } from '@/utils/text';
 import type { ReviewStore } from '../createReviewStore';
 
 /** `count` is the number of people over the limit, or of included faces without a name. */
-export type SaveWarning = { kind: 'over_limit' | 'nameless'; count: number; deckName: string };
+type SaveWarning = { kind: 'over_limit' | 'nameless'; count: number; deckName: string };
 
 export type ReviewSave = {
   /** Saves, unless there is a warning to show first. */
@@ -52,7 +53,14 @@ export function useReviewSave(
   }, [action.isDone, isUpdate, deckId]);
 
   const requestSave = (deckName: string): void => {
+    Keyboard.dismiss();
+    const previousAmbiguousCount = countAmbiguousEntries(store);
     store.getState().refreshMatches();
+    // The name that was still being typed has turned out to be a repeat, which the user must see.
+    if (countAmbiguousEntries(store) > previousAmbiguousCount) {
+      return store.getState().selectFilter('toCheck');
+    }
+
     const { entries } = store.getState();
     const personCount = (target?.people.length ?? 0) + entries.filter(isSaved).length;
     const namelessCount = entries.filter(isIncludedWithoutName).length;
@@ -66,6 +74,10 @@ export function useReviewSave(
   };
 
   return { requestSave, action, percent, warning, dismissWarning: () => setWarning(null) };
+}
+
+function countAmbiguousEntries(store: ReviewStore): number {
+  return store.getState().entries.filter((entry) => entry.matchStatus === 'ambiguous').length;
 }
 
 function getDrafts(store: ReviewStore): PersonDraft[] {

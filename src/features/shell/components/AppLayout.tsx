@@ -14,6 +14,9 @@ import { useAppFonts } from '@/theme/useAppFonts';
 import { RootStack } from './RootStack';
 import { useStartup } from '../hooks/useStartup';
 
+/** The app's text is English, and a right-to-left layout would mirror every crop's offsets. */
+const ROOT_STYLE = { flex: 1, direction: 'ltr' } as const;
+
 void SplashScreen.preventAutoHideAsync();
 
 /** The data is local and changes only through the app, so connectivity and age never matter. */
@@ -47,7 +50,7 @@ export function AppLayout(): ReactElement | null {
   if (!isReady) return null;
   return (
     <QueryClientProvider client={queryClient}>
-      <GestureHandlerRootView>
+      <GestureHandlerRootView style={ROOT_STYLE}>
         <KeyboardProvider>
           <ThemeScope>
             <StatusBar style="auto" />

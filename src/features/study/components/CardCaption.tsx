@@ -16,16 +16,22 @@ const MIN_TITLE_WIDTH = 200;
 
 const text = strings.study;
 
-export type CardFace = 'introduction' | 'question' | 'answer';
+export type CardState = 'introduction' | 'question' | 'answer';
 
 /** A question's caption does not contain the name, so no screen reader can find it. */
-export function CardCaption({ person, face }: { person: Person; face: CardFace }): ReactElement {
+export function CardCaption({
+  person,
+  cardState,
+}: {
+  person: Person;
+  cardState: CardState;
+}): ReactElement {
   const isLargeText = useIsLargeText();
   const { width, fontScale } = useWindowDimensions();
-  const announcement = face === 'question' ? text.question : person.name;
+  const announcement = cardState === 'question' ? text.question : person.name;
   useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
 
-  if (face === 'question') {
+  if (cardState === 'question') {
     return (
       <>
         <AppText variant={isLargeText ? 'heading' : 'title'} className="text-center">
@@ -41,10 +47,10 @@ export function CardCaption({ person, face }: { person: Person; face: CardFace }
   }
 
   const detail =
-    person.note || (face === 'introduction' && !isLargeText ? text.introductionHint : '');
+    person.note || (cardState === 'introduction' && !isLargeText ? text.introductionHint : '');
   return (
     <>
-      {face === 'introduction' && <Pill tone="accent" icon="newFace" label={text.newFace} />}
+      {cardState === 'introduction' && <Pill tone="accent" icon="newFace" label={text.newFace} />}
       <AppText
         testID="study-name"
         variant={getNameVariant(person.name, width / fontScale)}

@@ -59,14 +59,17 @@ export function CardStage({ session, card, actions }: CardStageProps): ReactElem
           </View>
         )}
         {person && (
-          <StudyFlashcard
-            key={session.cardSequence}
-            person={person}
-            face={session.isRevealed ? 'answer' : card.kind}
-            portraitSide={portraitSide}
-            captionHeight={isLargeText ? 0 : CAPTION_HEIGHT}
-            actions={actions}
-          />
+          // A native view of its own: iOS would hide the turning half of the card behind a sibling.
+          <View collapsable={false}>
+            <StudyFlashcard
+              key={session.cardSequence}
+              person={person}
+              cardState={session.isRevealed ? 'answer' : card.kind}
+              portraitSide={portraitSide}
+              captionHeight={isLargeText ? 0 : CAPTION_HEIGHT}
+              actions={actions}
+            />
+          </View>
         )}
       </View>
     </ScrollView>

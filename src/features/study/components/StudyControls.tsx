@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ActionButton } from '@/components/common/ActionButton';
 import { ButtonRow } from '@/components/common/ButtonRow';
 import { ScreenFooter } from '@/components/common/ScreenFooter';
+import { DOUBLE_TAP_MS } from '@/constants/timing';
 import { isAwaitingIntroduction } from '@/domain/decks/progress';
 import { isReadyForNewFace } from '@/domain/schedulers/introductions';
 import type { StudySession } from '@/domain/schedulers/studySession';
@@ -11,15 +12,13 @@ import { strings } from '@/strings';
 
 import type { StudyActions } from '../hooks/useStudySession';
 
-/** The buttons replace each other in place, so a double tap's second tap would press the next one. */
-const INPUT_LOCK_MS = 300;
-
 const text = strings.study;
 
 type StudyControlsProps = { session: StudySession; actions: StudyActions };
 
 export function StudyControls({ session, actions }: StudyControlsProps): ReactElement {
-  const isLocked = !useIsElapsed(INPUT_LOCK_MS, session);
+  // The buttons replace each other in place, so a double tap would otherwise press two of them.
+  const isLocked = !useIsElapsed(DOUBLE_TAP_MS, session);
   const { people } = session.record;
   const isAddFaceSuggested = isReadyForNewFace(people);
 

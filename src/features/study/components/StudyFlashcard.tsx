@@ -10,7 +10,7 @@ import type { Person } from '@/domain/entities/person';
 import { strings } from '@/strings';
 import { CARD_SHADOW } from '@/theme/tokens';
 
-import { CardCaption, type CardFace } from './CardCaption';
+import { CardCaption, type CardState } from './CardCaption';
 import { StudyPortrait } from './StudyPortrait';
 import { SwipeStamp } from './SwipeStamp';
 import { useCardMotion } from '../hooks/useCardMotion';
@@ -18,7 +18,7 @@ import type { StudyActions } from '../hooks/useStudySession';
 
 type StudyFlashcardProps = {
   person: Person;
-  face: CardFace;
+  cardState: CardState;
   portraitSide: number;
   captionHeight: number;
   actions: StudyActions;
@@ -27,12 +27,12 @@ type StudyFlashcardProps = {
 /** Mounted anew for each card, so that no state or name carries over to the next. */
 export function StudyFlashcard({
   person,
-  face,
+  cardState,
   portraitSide,
   captionHeight,
   actions,
 }: StudyFlashcardProps): ReactElement {
-  const isRevealed = face === 'answer';
+  const isRevealed = cardState === 'answer';
   const { swipeGesture, swipeProgress, cardStyle, captionStyle } = useCardMotion(
     isRevealed,
     actions.answerCard,
@@ -51,11 +51,11 @@ export function StudyFlashcard({
               className="items-center justify-center gap-1 px-2 pt-2.5"
               style={{ minHeight: captionHeight }}
             >
-              <CardCaption person={person} face={face} />
+              <CardCaption person={person} cardState={cardState} />
             </View>
           </Animated.View>
         </View>
-        {face === 'question' && (
+        {cardState === 'question' && (
           // Screen readers use the Show name button.
           <Pressable
             testID="card-flip"

@@ -58,7 +58,7 @@ export function useStudySession(
 
   // Only the first action on a rendered session applies, so a swipe plus a tap counts once.
   const advancedSessionsRef = useRef(new WeakSet<StudySession>());
-  const advanceTo = (nextSession: StudySession, haptic?: HapticKind): void => {
+  const advanceSession = (nextSession: StudySession, haptic?: HapticKind): void => {
     if (nextSession === session || advancedSessionsRef.current.has(session)) return;
     advancedSessionsRef.current.add(session);
     if (haptic && hapticsEnabled) system.playHaptic(haptic);
@@ -66,16 +66,16 @@ export function useStudySession(
   };
 
   const actions: StudyActions = {
-    revealName: () => advanceTo(revealName(session)),
+    revealName: () => advanceSession(revealName(session)),
     answerCard: (isCorrect) =>
-      advanceTo(
+      advanceSession(
         answerCard(session, isCorrect, system.getCurrentTime(), system.getRandomNumber()),
         isCorrect ? 'correct' : 'missed',
       ),
     acknowledgeIntroduction: () =>
-      advanceTo(acknowledgeIntroduction(session, system.getRandomNumber())),
-    addFace: () => advanceTo(addFace(session, system.getRandomNumber()), 'selection'),
-    undoAnswer: () => advanceTo(undoAnswer(session)),
+      advanceSession(acknowledgeIntroduction(session, system.getRandomNumber())),
+    addFace: () => advanceSession(addFace(session, system.getRandomNumber()), 'selection'),
+    undoAnswer: () => advanceSession(undoAnswer(session)),
   };
   return { session, actions };
 }
