@@ -2,7 +2,8 @@ export const crop = {
   title: 'Crop photo',
   hint: 'Drag to move. Pull a corner to resize.',
   wholePhotoHint: 'The whole photo is shown. Drag to crop it.',
-  imageMissing: 'This photo is missing. Go back and choose a new one.',
+  imageMissingTitle: 'This photo is missing',
+  imageMissing: 'Go back and choose a new one.',
   reset: 'Reset to original',
   areaLabel: 'Crop area',
   actions: {

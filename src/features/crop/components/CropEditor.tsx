@@ -3,9 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { AppText } from '@/components/common/AppText';
 import { fitSize, type Rect, type Size } from '@/domain/entities/geometry';
-import { strings } from '@/strings';
 
 import { getCropAccessibilityProps } from '../cropAccessibility';
 import { CropOverlay } from './CropOverlay';
@@ -19,12 +17,18 @@ type CropEditorProps = {
   imageSize: Size;
   crop: Rect | null;
   onChange: (crop: Rect) => void;
+  onImageError: () => void;
 };
 
-export function CropEditor({ imageUri, imageSize, crop, onChange }: CropEditorProps): ReactElement {
+export function CropEditor({
+  imageUri,
+  imageSize,
+  crop,
+  onChange,
+  onImageError,
+}: CropEditorProps): ReactElement {
   const { width } = useWindowDimensions();
   const [stageSize, setStageSize] = useState<Size>({ width, height: width });
-  const [isImageMissing, setIsImageMissing] = useState(false);
   const displaySize = fitSize(imageSize, {
     width: Math.max(stageSize.width - 2 * STAGE_MARGIN, 1),
     height: Math.max(stageSize.height - 2 * STAGE_MARGIN, 1),
@@ -36,31 +40,25 @@ export function CropEditor({ imageUri, imageSize, crop, onChange }: CropEditorPr
       className="flex-1 items-center justify-center overflow-hidden"
       onLayout={({ nativeEvent }) => setStageSize(nativeEvent.layout)}
     >
-      {isImageMissing ? (
-        <AppText color="foregroundMuted" className="px-6 text-center">
-          {strings.crop.imageMissing}
-        </AppText>
-      ) : (
-        <GestureDetector gesture={gesture}>
-          <View
-            collapsable={false}
-            style={{ padding: STAGE_MARGIN }}
-            {...getCropAccessibilityProps(crop, imageSize, onChange)}
-          >
-            <View className="pointer-events-none" style={displaySize}>
-              <Image
-                source={{ uri: imageUri }}
-                alt=""
-                cachePolicy="memory"
-                contentFit="fill"
-                style={StyleSheet.absoluteFill}
-                onError={() => setIsImageMissing(true)}
-              />
-              <CropOverlay square={square} displaySize={displaySize} />
-            </View>
+      <GestureDetector gesture={gesture}>
+        <View
+          collapsable={false}
+          style={{ padding: STAGE_MARGIN }}
+          {...getCropAccessibilityProps(crop, imageSize, onChange)}
+        >
+          <View className="pointer-events-none" style={displaySize}>
+            <Image
+              source={{ uri: imageUri }}
+              alt=""
+              cachePolicy="memory"
+              contentFit="fill"
+              style={StyleSheet.absoluteFill}
+              onError={onImageError}
+            />
+            <CropOverlay square={square} displaySize={displaySize} />
           </View>
-        </GestureDetector>
-      )}
+        </View>
+      </GestureDetector>
     </View>
   );
 }

@@ -8,6 +8,7 @@ import { ButtonRow } from '@/components/common/ButtonRow';
 import { LeaveGuard } from '@/components/common/LeaveGuard';
 import { ScreenFooter } from '@/components/common/ScreenFooter';
 import { ScreenFrame } from '@/components/common/ScreenFrame';
+import { StatusMessage } from '@/components/common/StatusMessage';
 import { TopBar } from '@/components/common/TopBar';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { strings } from '@/strings';
@@ -35,6 +36,7 @@ function CropContent({ request }: { request: CropScreenRequest }): ReactElement 
   const isLargeText = useIsLargeText();
   const [crop, setCrop] = useState(request.crop);
   const [isDone, setIsDone] = useState(false);
+  const [isImageMissing, setIsImageMissing] = useState(false);
   const isChanged = crop !== request.crop;
   const isPlacement = request.placementTitle !== undefined;
 
@@ -43,6 +45,21 @@ function CropContent({ request }: { request: CropScreenRequest }): ReactElement 
     if (isChanged || isPlacement) request.onDone(crop);
     closeScreen();
   }, [isDone, isChanged, isPlacement, request, crop, closeScreen]);
+
+  if (isImageMissing) {
+    return (
+      <ScreenFrame>
+        <TopBar exit="close" title={strings.crop.title} />
+        <StatusMessage
+          icon="personMissing"
+          title={strings.crop.imageMissingTitle}
+          message={strings.crop.imageMissing}
+        >
+          <ActionButton label={strings.common.back} onPress={closeScreen} />
+        </StatusMessage>
+      </ScreenFrame>
+    );
+  }
 
   const doneButton = <ActionButton label={strings.common.done} onPress={() => setIsDone(true)} />;
   return (
@@ -53,6 +70,7 @@ function CropContent({ request }: { request: CropScreenRequest }): ReactElement 
         imageSize={request.imageSize}
         crop={crop}
         onChange={setCrop}
+        onImageError={() => setIsImageMissing(true)}
       />
       {!isLargeText && (
         <AppText variant="detail" color="foregroundMuted" className="px-4 pb-4 text-center">

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { findPerson } from '@/domain/decks/records';
@@ -15,25 +15,22 @@ import type { StudyActions } from '../hooks/useStudySession';
 /** The card's padding and border on both sides, and the space above and below the card. */
 const CARD_INSET = 22;
 const STAGE_MARGIN = 28;
-const CAPTION_HEIGHT = 124;
-/** At large text sizes the caption has no hint, and takes only the height that it needs. */
-const LARGE_TEXT_CAPTION_HEIGHT = 90;
+const MIN_CAPTION_HEIGHT = 124;
 const MIN_PORTRAIT_SIDE = 120;
 const MAX_PORTRAIT_SIDE = 440;
 
 type CardStageProps = { session: StudySession; card: StudyCard; actions: StudyActions };
 
-/** Sizes the card to the free space. A card with a very long name scrolls instead of cutting it. */
+/** The portrait takes the height that the caption leaves. Below its minimum, the card scrolls. */
 export function CardStage({ session, card, actions }: CardStageProps): ReactElement {
   const { width, height } = useWindowDimensions();
   const isLargeText = useIsLargeText();
   const [stageHeight, setStageHeight] = useState(height);
+  const [captionHeight, setCaptionHeight] = useState(MIN_CAPTION_HEIGHT);
+  const scrollRef = useRef<ScrollView>(null);
   const cardWidth = Math.min(width - 2 * SCREEN_PADDING, MAX_PORTRAIT_SIDE + CARD_INSET);
   const portraitSide = clampNumber(
-    stageHeight -
-      STAGE_MARGIN -
-      CARD_INSET -
-      (isLargeText ? LARGE_TEXT_CAPTION_HEIGHT : CAPTION_HEIGHT),
+    stageHeight - STAGE_MARGIN - CARD_INSET - captionHeight,
     MIN_PORTRAIT_SIDE,
     cardWidth - CARD_INSET,
   );
@@ -46,6 +43,9 @@ export function CardStage({ session, card, actions }: CardStageProps): ReactElem
 
   return (
     <ScrollView
+      ref={scrollRef}
+      persistentScrollbar
+      onContentSizeChange={() => scrollRef.current?.flashScrollIndicators()}
       alwaysBounceVertical={false}
       onLayout={({ nativeEvent }) => setStageHeight(nativeEvent.layout.height)}
       contentContainerClassName={`grow items-center justify-center ${isLargeText ? 'pb-3' : 'pb-5 pt-2'}`}
@@ -66,7 +66,8 @@ export function CardStage({ session, card, actions }: CardStageProps): ReactElem
               person={person}
               cardState={session.isRevealed ? 'answer' : card.kind}
               portraitSide={portraitSide}
-              captionHeight={isLargeText ? 0 : CAPTION_HEIGHT}
+              minCaptionHeight={isLargeText ? 0 : MIN_CAPTION_HEIGHT}
+              onCaptionHeight={setCaptionHeight}
               actions={actions}
             />
           </View>

@@ -20,7 +20,8 @@ type StudyFlashcardProps = {
   person: Person;
   cardState: CardState;
   portraitSide: number;
-  captionHeight: number;
+  minCaptionHeight: number;
+  onCaptionHeight: (height: number) => void;
   actions: StudyActions;
 };
 
@@ -29,7 +30,8 @@ export function StudyFlashcard({
   person,
   cardState,
   portraitSide,
-  captionHeight,
+  minCaptionHeight,
+  onCaptionHeight,
   actions,
 }: StudyFlashcardProps): ReactElement {
   const isRevealed = cardState === 'answer';
@@ -48,8 +50,9 @@ export function StudyFlashcard({
           <StudyPortrait person={person} side={portraitSide} />
           <Animated.View style={captionStyle}>
             <View
-              className="items-center justify-center gap-1 px-2 pt-2.5"
-              style={{ minHeight: captionHeight }}
+              className="items-center justify-center gap-1 px-2 pb-1 pt-2.5"
+              style={{ minHeight: minCaptionHeight }}
+              onLayout={({ nativeEvent }) => onCaptionHeight(nativeEvent.layout.height)}
             >
               <CardCaption person={person} cardState={cardState} />
             </View>
