@@ -1,7 +1,7 @@
 import type { PDFiumModule } from '@hyzyla/pdfium';
 
 import { denormalizeRect, type Rect, type Size } from '@/domain/entities/geometry';
-import { ImportError } from '@/domain/errors';
+import { PdfImportError } from '@/domain/errors';
 
 import { scaleSize } from './canvas';
 import { createLazyLoader, getEngineUrl } from './engineFiles';
@@ -37,7 +37,7 @@ export function openDocument(pdfium: Pdfium, bytes: Uint8Array): PdfDocument {
       pdfium._FPDF_GetLastError(),
     );
     pdfium.wasmExports.free(buffer);
-    throw new ImportError({ code: isEncrypted ? 'encrypted' : 'unreadable' });
+    throw new PdfImportError({ code: isEncrypted ? 'encrypted' : 'unreadable' });
   }
   return {
     handle,

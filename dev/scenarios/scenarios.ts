@@ -1,4 +1,4 @@
-import { CameraPermissionError, ImportError } from '@/domain/errors';
+import { CameraPermissionError, PdfImportError } from '@/domain/errors';
 import type { DeviceStorage } from '@/domain/services/DeviceStorage';
 import type { MediaPicker } from '@/domain/services/MediaPicker';
 import type { PageRenderer } from '@/domain/services/PageRenderer';
@@ -86,10 +86,10 @@ export function getScenarios(query: URLSearchParams): Record<string, Scenario> {
     'import-low-storage': { storage: { getFreeSpace: async () => 0 } },
     'not-pdf': { storage: { readFileHeader: async () => new TextEncoder().encode('Plain text') } },
     encrypted: {
-      pageRenderer: { getPageCount: rejectWith(new ImportError({ code: 'encrypted' })) },
+      pageRenderer: { getPageCount: rejectWith(new PdfImportError({ code: 'encrypted' })) },
     },
     unreadable: {
-      pageRenderer: { getPageCount: rejectWith(new ImportError({ code: 'unreadable' })) },
+      pageRenderer: { getPageCount: rejectWith(new PdfImportError({ code: 'unreadable' })) },
     },
     'too-large': { storage: { getFileSize: async () => 340_000_000 } },
     'too-many-pages': { pageRenderer: { getPageCount: async () => 148 } },

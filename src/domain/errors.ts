@@ -4,13 +4,13 @@ export type ImportFailure =
   | { code: 'too_many_pages'; pageCount: number };
 
 /** A PDF cannot be imported, for a cause that the user can act on. */
-export class ImportError extends Error {
+export class PdfImportError extends Error {
   constructor(
     readonly failure: ImportFailure,
     options?: ErrorOptions,
   ) {
     super(`PDF import failed: ${JSON.stringify(failure)}`, options);
-    this.name = 'ImportError';
+    this.name = 'PdfImportError';
   }
 }
 

@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
-import { ImportError } from '@/domain/errors';
+import { PdfImportError } from '@/domain/errors';
 import type { FakeServices } from '@test/fakes/createFakeServices';
 import { decodeImage } from '@test/fakes/fakeImages';
 import { readStoredDecks } from '@test/fixtures/storeDeck';
@@ -71,7 +71,7 @@ describe('an import that stalls on its second page', () => {
 
 describe('a refused PDF', () => {
   function rejectPdf({ pageRenderer }: FakeServices, code: 'encrypted' | 'unreadable') {
-    jest.spyOn(pageRenderer, 'getPageCount').mockRejectedValue(new ImportError({ code }));
+    jest.spyOn(pageRenderer, 'getPageCount').mockRejectedValue(new PdfImportError({ code }));
   }
 
   it.each<{ message: RegExp; pdf?: object; prepare?: (services: FakeServices) => unknown }>([

@@ -30,7 +30,7 @@ export function fitSize(size: Size, bounds: Size): Size {
   return { width: size.width * scale, height: size.height * scale };
 }
 
-/** Converts a `rect` that is normalized to a page to one that is normalized to its `region`. */
+/** Converts `rect` to 0–1 of `region`. Both are in the same units. */
 export function mapToRegion(rect: Rect, region: Rect): Rect {
   const offsetRect = { ...rect, x: rect.x - region.x, y: rect.y - region.y };
   return normalizeRect(offsetRect, { width: region.w, height: region.h });

@@ -71,23 +71,3 @@ export function getMisalignmentX(first: Box, second: Box): number {
     Math.abs(getRight(first) - getRight(second)),
   );
 }
-
-/** Converts `box` to 0–1 of `frame`. */
-export function toRelativeRect(box: Box, frame: Box): Rect {
-  return {
-    x: (box.x - frame.x) / frame.w,
-    y: (box.y - frame.y) / frame.h,
-    w: box.w / frame.w,
-    h: box.h / frame.h,
-  };
-}
-
-/** Converts `rect` from 0–1 of `frame` to points. */
-export function toPageBox(rect: Rect, frame: Box): Box {
-  return {
-    x: frame.x + rect.x * frame.w,
-    y: frame.y + rect.y * frame.h,
-    w: rect.w * frame.w,
-    h: rect.h * frame.h,
-  };
-}

@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { ImportError } from '@/domain/errors';
+import { PdfImportError } from '@/domain/errors';
 import type { PageRenderer } from '@/domain/services/PageRenderer';
 import { PageVision, PageVisionErrorCode } from '@modules/page-vision';
 
@@ -12,7 +12,7 @@ export const pageRenderer: PageRenderer = {
     try {
       return await PageVision.getPageCount(pdfUri);
     } catch (cause) {
-      throw new ImportError(
+      throw new PdfImportError(
         { code: isPasswordError(cause) ? 'encrypted' : 'unreadable' },
         { cause },
       );

@@ -1,5 +1,6 @@
+import { mapToRegion } from '@/domain/entities/geometry';
 import { analyzePage } from '@/domain/importers/analyzePage';
-import { containsCenter, getPageBox, toRelativeRect } from '@/domain/importers/boxes';
+import { containsCenter, getPageBox } from '@/domain/importers/boxes';
 import { mergeFaces } from '@/domain/importers/scanning/mergeFaces';
 import { mergeWords } from '@/domain/importers/scanning/mergeWords';
 import { planFaceScans } from '@/domain/importers/scanning/planFaceScans';
@@ -65,7 +66,7 @@ describe('mergeFaces', () => {
   });
 
   it('keeps one box for a face that two passes found', () => {
-    const secondBox = toRelativeRect({ ...face, x: 155 }, REGION);
+    const secondBox = mapToRegion({ ...face, x: 155 }, REGION);
     expect(mergeFaces(buildPage({ faces: [face] }), REGION, [secondBox]).faces).toEqual([face]);
   });
 
@@ -79,7 +80,7 @@ describe('mergeWords', () => {
   const page = buildPage({ words: [{ ...box, text: 'First', confidence: 0.6 }] });
   const mergeSecondReading = (confidence: number) =>
     mergeWords(page, REGION, [
-      { ...toRelativeRect(box, REGION), text: 'Second', confidence },
+      { ...mapToRegion(box, REGION), text: 'Second', confidence },
     ]).words.map(({ text }) => text);
 
   it('replaces a word by a more confident reading', () => {

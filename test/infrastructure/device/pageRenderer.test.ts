@@ -32,7 +32,7 @@ describe('getPageCount', () => {
     nativeModule.getPageCount.mockRejectedValue(cause);
 
     await expect(pageRenderer.getPageCount(PDF_URI)).rejects.toMatchObject({
-      name: 'ImportError',
+      name: 'PdfImportError',
       failure: { code: expectedCode },
       cause,
     });

@@ -1,6 +1,6 @@
 import { touchesCutEdge } from './cutEdges';
-import type { Rect } from '../../entities/geometry';
-import { getArea, getFaceSize, getOverlapRatio, intersectBoxes, padBox, toPageBox } from '../boxes';
+import { mapFromRegion, type Rect } from '../../entities/geometry';
+import { getArea, getFaceSize, getOverlapRatio, intersectBoxes, padBox } from '../boxes';
 import { groupFaceRows } from '../groupFaceRows';
 import type { Box, PageScan } from '../pageScan';
 
@@ -13,7 +13,7 @@ const CUT_MARGIN = 0.05;
 export function mergeFaces(scan: PageScan, region: Box, faceRects: Rect[]): PageScan {
   const faces = [...scan.faces];
   for (const rect of faceRects) {
-    const face = intersectBoxes(toPageBox(rect, region), region);
+    const face = intersectBoxes(mapFromRegion(rect, region), region);
     const isCut = touchesCutEdge(
       padBox(face, CUT_MARGIN * getFaceSize(face)),
       region,

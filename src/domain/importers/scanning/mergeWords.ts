@@ -1,6 +1,7 @@
 import { touchesCutEdge } from './cutEdges';
+import { mapFromRegion } from '../../entities/geometry';
 import type { RecognizedWord } from '../../services/TextService';
-import { getArea, getOverlapRatio, padBox, toPageBox } from '../boxes';
+import { getArea, getOverlapRatio, padBox } from '../boxes';
 import { indexBoxes } from '../indexBoxes';
 import type { Box, PageScan, Word } from '../pageScan';
 import { getMean } from '../statistics';
@@ -18,7 +19,7 @@ export function mergeWords(scan: PageScan, region: Box, words: RecognizedWord[])
   const findRivals = (word: Word): Word[] =>
     searchWords(word).filter((known) => getOverlapRatio(known, word) >= MIN_DUPLICATE_OVERLAP);
   const addedWords = words
-    .map((word) => ({ ...word, ...toPageBox(word, region), text: word.text.trim() }))
+    .map((word) => ({ ...word, ...mapFromRegion(word, region), text: word.text.trim() }))
     .filter((word) => word.text !== '' && getArea(word) > 0)
     .filter((word) => {
       const paddedBox = padBox(word, CUT_MARGIN.x * word.h, CUT_MARGIN.y * word.h);

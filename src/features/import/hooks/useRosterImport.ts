@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import type { ImportProgress, RosterImport } from '@/domain/entities/rosterImport';
-import { ImportError, type ImportFailure } from '@/domain/errors';
+import { PdfImportError, type ImportFailure } from '@/domain/errors';
 import { useServices } from '@/hooks/useServices';
 
 import { importRoster } from '../pipeline/importRoster';
@@ -30,7 +30,7 @@ export function useRosterImport(pdfUri: string): ImportState {
       (error: unknown) =>
         reportState({
           status: 'failed',
-          failure: error instanceof ImportError ? error.failure : { code: 'unreadable' },
+          failure: error instanceof PdfImportError ? error.failure : { code: 'unreadable' },
         }),
     );
     return () => controller.abort();

@@ -1,8 +1,7 @@
 import { MAX_ORIGINAL_SIDE, MAX_THUMBNAIL_SIDE } from '@/constants/limits';
-import { normalizeRect } from '@/domain/entities/geometry';
+import { mapToRegion, normalizeRect } from '@/domain/entities/geometry';
 import type { ImportCandidate } from '@/domain/entities/rosterImport';
 import type { PageAnalysis } from '@/domain/importers/analyzePage';
-import { toRelativeRect } from '@/domain/importers/boxes';
 import { framePortraits, planPortraitRender } from '@/domain/importers/framePortraits';
 
 import type { ImportSession } from './createImportSession';
@@ -24,8 +23,8 @@ export async function cutPortraits(
 
   const render = planPortraitRender(frames);
   const requests = frames.flatMap(({ original, crop }) => [
-    { rect: toRelativeRect(original, render.box), maxSide: MAX_ORIGINAL_SIDE },
-    { rect: toRelativeRect(crop, render.box), maxSide: MAX_THUMBNAIL_SIDE },
+    { rect: mapToRegion(original, render.box), maxSide: MAX_ORIGINAL_SIDE },
+    { rect: mapToRegion(crop, render.box), maxSide: MAX_THUMBNAIL_SIDE },
   ]);
   const images = await withRender(session, scan, render, (imageUri) =>
     session.cropImages(imageUri, requests),
@@ -39,7 +38,7 @@ export async function cutPortraits(
       imagePath: image.uri,
       imageRect: normalizeRect(original, scan.pageSize),
       imageSize: image.size,
-      crop: toRelativeRect(crop, original),
+      crop: mapToRegion(crop, original),
       thumbnailPath: thumbnail.uri,
     };
   });

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 
 import type { ImportCandidate, RosterImport } from '@/domain/entities/rosterImport';
-import { ImportError } from '@/domain/errors';
+import { PdfImportError } from '@/domain/errors';
 import type { PageAnalysis } from '@/domain/importers/analyzePage';
 import { resolveNames } from '@/domain/importers/resolveNames';
 
@@ -61,7 +61,7 @@ function assembleRoster(results: (ImportedPage | null)[]): RosterImport {
     const name = faceNames[index];
     return name ? [{ ...name, ...portrait }] : [];
   });
-  if (candidates.length === 0) throw new ImportError({ code: 'no_faces' });
+  if (candidates.length === 0) throw new PdfImportError({ code: 'no_faces' });
 
   return {
     pageCount: results.length,
@@ -72,7 +72,7 @@ function assembleRoster(results: (ImportedPage | null)[]): RosterImport {
 }
 
 /**
- * Finds the people in a PDF. Rejects with an `ImportError`, or with another error once `signal`
+ * Finds the people in a PDF. Rejects with an `PdfImportError`, or with another error once `signal`
  * aborts. The only files that it leaves are the returned candidates' images. It keeps the PDF.
  */
 export async function importRoster(

@@ -1,5 +1,5 @@
 import { MAX_PDF_BYTES, MAX_PDF_PAGE_COUNT } from '@/constants/limits';
-import { ImportError } from '@/domain/errors';
+import { PdfImportError } from '@/domain/errors';
 
 import type { ImportSession } from './createImportSession';
 import type { ImportServices } from './importTypes';
@@ -14,20 +14,20 @@ const MIN_FREE_BYTES = 50_000_000;
 export async function assertFreeSpace(storage: ImportServices['storage']): Promise<void> {
   const freeBytes = await storage.getFreeSpace().catch(() => null);
   if (freeBytes !== null && freeBytes < MIN_FREE_BYTES) {
-    throw new ImportError({ code: 'low_storage' });
+    throw new PdfImportError({ code: 'low_storage' });
   }
 }
 
 async function assertPdfFile(pdfUri: string, storage: ImportServices['storage']): Promise<void> {
   const header = await storage.readFileHeader(pdfUri, HEADER_BYTE_COUNT);
   if (!String.fromCharCode(...header).includes(PDF_SIGNATURE)) {
-    throw new ImportError({ code: 'not_pdf' });
+    throw new PdfImportError({ code: 'not_pdf' });
   }
   const byteCount = await storage.getFileSize(pdfUri);
-  if (byteCount > MAX_PDF_BYTES) throw new ImportError({ code: 'too_large', byteCount });
+  if (byteCount > MAX_PDF_BYTES) throw new PdfImportError({ code: 'too_large', byteCount });
 }
 
-/** Returns the page count, or rejects with an `ImportError` before any page is rendered. */
+/** Returns the page count, or rejects with an `PdfImportError` before any page is rendered. */
 export async function validatePdf(
   pdfUri: string,
   storage: ImportServices['storage'],
@@ -36,14 +36,14 @@ export async function validatePdf(
   try {
     await assertPdfFile(pdfUri, storage);
     const pageCount = await session.getPageCount();
-    if (pageCount === 0) throw new ImportError({ code: 'unreadable' });
+    if (pageCount === 0) throw new PdfImportError({ code: 'unreadable' });
     if (pageCount > MAX_PDF_PAGE_COUNT) {
-      throw new ImportError({ code: 'too_many_pages', pageCount });
+      throw new PdfImportError({ code: 'too_many_pages', pageCount });
     }
     await assertFreeSpace(storage);
     return pageCount;
   } catch (error) {
-    if (error instanceof ImportError) throw error;
-    throw new ImportError({ code: 'unreadable' }, { cause: error });
+    if (error instanceof PdfImportError) throw error;
+    throw new PdfImportError({ code: 'unreadable' }, { cause: error });
   }
 }

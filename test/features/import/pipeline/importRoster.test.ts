@@ -1,6 +1,6 @@
 import { MAX_PDF_BYTES, MAX_RENDER_PIXELS } from '@/constants/limits';
 import { FULL_RECT } from '@/domain/entities/geometry';
-import { ImportError } from '@/domain/errors';
+import { PdfImportError } from '@/domain/errors';
 
 import { buildRoster, setUpImport } from './setUpImport';
 import { buildRosterFixture } from '../../../../dev/fakes/buildRosterFixture';
@@ -140,7 +140,7 @@ describe('a refused import', () => {
   });
 
   it.each([
-    ['encrypted', new ImportError({ code: 'encrypted' })],
+    ['encrypted', new PdfImportError({ code: 'encrypted' })],
     ['unreadable', new Error('Renderer failure')],
   ])('reports a PDF that is %s', async (code, error) => {
     const { services, startImport } = setUpImport();
@@ -180,7 +180,7 @@ describe('a refused import', () => {
       pages: [{ ...EMPTY_PAGE, size: { width: side, height: side } }],
     });
     const renderPage = jest.spyOn(services.pageRenderer, 'renderPage');
-    await expect(startImport()).rejects.toThrow(ImportError);
+    await expect(startImport()).rejects.toThrow(PdfImportError);
     const [, , scale, region = FULL_RECT] = renderPage.mock.calls[0]!;
     expect(
       Math.ceil(side * region.w * scale) * Math.ceil(side * region.h * scale),
