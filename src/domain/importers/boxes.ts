@@ -1,5 +1,5 @@
 import type { Box } from './pageScan';
-import type { Rect, Size } from '../entities/geometry';
+import type { Size } from '../entities/geometry';
 
 export const getRight = (box: Box): number => box.x + box.w;
 export const getBottom = (box: Box): number => box.y + box.h;
