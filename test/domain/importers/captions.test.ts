@@ -39,6 +39,15 @@ describe('the name among the lines of a caption', () => {
     );
   });
 
+  it('joins a name that its label has pushed onto the next line', () => {
+    const captions = SIX_NAMES.map((name) => name.split(' ')).map(([given, family], index) => [
+      `Trustee: ${given}`,
+      `${family}, University of`,
+      EMPLOYERS[index]!,
+    ]);
+    expect(readGrid(captions)).toEqual(SIX_NAMES);
+  });
+
   it('leaves out a character above a larger name', () => {
     const characters = ['Prospero', 'Miranda', 'King Alonso', 'Ariel', 'Old Gonzalo', 'Caliban'];
     const captions = SIX_NAMES.map((text, index) => [characters[index]!, { text, fontSize: 10.5 }]);

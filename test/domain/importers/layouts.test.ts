@@ -167,6 +167,35 @@ describe('tables and lists', () => {
   });
 });
 
+describe('one caption for several photos', () => {
+  const printPage = (faceCount: number, captionLines: string[], captionY = 215) =>
+    buildPage(
+      printGrid(Array(faceCount).fill([]), { columnPitch: 90, rowPitch: 90 }),
+      printLines(captionLines, 60, captionY),
+    );
+
+  it.each(['From left to right:', 'The trustees (L-R):', 'Pictured from left,'])(
+    'names a row in order after "%s"',
+    (announcement) => {
+      const page = printPage(3, [`${announcement} Ada Okafor, Ben`, 'Silva and Mei Tanaka.']);
+      expect(readNames(page)).toEqual(['Ada Okafor', 'Ben Silva', 'Mei Tanaka']);
+    },
+  );
+
+  it('gives the badge to several rows, whose order is a guess', () => {
+    const page = printPage(6, ['Left to right:', `${SIX_NAMES.join(', ')}`], 310);
+    expect(resolveFaces(page).map(({ confidence }) => confidence < 0.6)).toEqual(
+      Array(6).fill(true),
+    );
+  });
+
+  it('is not followed when it has fewer names than there are faces', () => {
+    const page = printPage(3, ['From left to right: Ada Okafor and', 'Mei Tanaka']);
+    const trustedNames = resolveFaces(page).filter(({ confidence }) => confidence >= 0.6);
+    expect(trustedNames).toEqual([]);
+  });
+});
+
 describe('a document of several pages', () => {
   it('exceeds 1.5 face heights where single portraits repeat the offset', () => {
     const pages = NAMES.slice(0, 3).map((name) =>

@@ -11,6 +11,13 @@ function formatNames(...lines: string[]) {
 const speakNames = (...lines: string[]) => formatNames(...lines).map(({ nameText }) => nameText);
 
 describe('the name within a line', () => {
+  it('takes an acronym after a comma for an organization, not for a given name', () => {
+    expect(speakNames('Dr. Okafor, UNESCO', 'Ben Silva, CERN')).toEqual([
+      'Dr. Okafor',
+      'Ben Silva',
+    ]);
+  });
+
   it.each([
     'Name: Ada Okafor',
     '20481 Ada Okafor',
@@ -23,6 +30,7 @@ describe('the name within a line', () => {
     'Ada Okafor, Violin',
     'Ada Okafor | Kestrel Mill',
     'Ada Okafor (MIT)',
+    'Past Vice Chair: Ada Okafor',
     'Ada Okafor (University of Lagos)',
     'Ada Okafor*',
     'Treasurer: Ada Okafor',

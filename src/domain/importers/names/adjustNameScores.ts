@@ -1,4 +1,5 @@
 import { type CaptionLine, isSentence } from './captionLines';
+import { splitWords } from './classifyWord';
 import { countNameWords } from './findNameInPhrase';
 import { groupItems } from '../statistics';
 import { getWordKey } from '../text/embeddedText';
@@ -18,6 +19,9 @@ const ABSENT_TEXT_FACTOR = 0.7;
 /** Two stacked one-word lines are likely to be a given name and a family name. */
 const STACKED_WORDS_FACTOR = 1.6;
 const MIN_ONE_WORD_SCORE = 0.5;
+/** The factor for a line that finishes a phrase, as after "University of" or an open bracket. */
+const CONTINUATION_FACTOR = 0.4;
+const OPEN_PHRASE = /(?: (?:of|at|in|for|the)|\([^)]*)$/;
 /** Shorter words match by chance. */
 const MIN_TELLING_KEY_LENGTH = 4;
 /** A biography names its subject within this many words: "Dr. Okafor is". */
@@ -79,6 +83,18 @@ export function isOneWordName(line: CaptionLine | null): boolean {
   return countNameWords(words) === 1 && wordsAfterComma.length === 0 && score >= MIN_ONE_WORD_SCORE;
 }
 
+/** "Treasurer: Ada" or "Treasurer: Ada N.": a label has pushed the name's end to the next line. */
+export function endsInPartialName({ name, next }: CaptionLine): boolean {
+  const isPartial = countNameWords(name.words) === 1 || name.words.at(-1)?.kind === 'initial';
+  const [nextWord] = splitWords(next?.text.replace(/[,;].*/, '') ?? '');
+  return name.phraseIndex > 0 && name.endsLine && isPartial && nextWord?.kind === 'name';
+}
+
+/** Returns whether the line finishes a phrase that the line above it began. */
+function continuesPhrase({ previous }: CaptionLine): boolean {
+  return previous !== null && (OPEN_PHRASE.test(previous.text) || endsInPartialName(previous));
+}
+
 /** Sets each line's `nameScore` and `isRepeated` from the other text on its page. */
 export function adjustNameScores(lines: CaptionLine[]): void {
   const evidence = collectWordEvidence(lines);
@@ -87,7 +103,8 @@ export function adjustNameScores(lines: CaptionLine[]): void {
     const startsStackedName = !line.previous && isOneWordName(line) && isOneWordName(line.next);
     line.isRepeated = occurrenceCount > 1;
     line.nameScore =
-      line.name.score *
+      (!line.previous && endsInPartialName(line) ? 1 : line.name.score) *
+      (continuesPhrase(line) ? CONTINUATION_FACTOR : 1) *
       getWordFactor(line, evidence) *
       (REPEATED_LINE_FACTORS[occurrenceCount] ?? MIN_REPEATED_LINE_FACTOR) *
       (line.spelling === 'absent' ? ABSENT_TEXT_FACTOR : 1) *

@@ -20,6 +20,8 @@ export type CaptionLine = TextLine & {
 const MAX_LINE_PITCH = 2.1;
 const MIN_LINE_PITCH = 0.5;
 const MAX_MISALIGNMENT = 1.2;
+/** In the lower line's ems. A large heading does not start the stack of a caption under it. */
+const MAX_SMALL_LINE_PITCH = 4;
 /** A line with this many words, or this many in lower case, is part of a sentence. */
 const MIN_LONG_LINE_WORD_COUNT = 9;
 const MIN_SENTENCE_WORD_COUNT = 3;
@@ -42,7 +44,8 @@ function findLineBelow(
     const lower = lines[index];
     if (!lower || lower.box.y - upper.box.y > 2 * MAX_LINE_PITCH * upper.fontSize) break;
     const pitch = getPitch(upper, lower);
-    const isAdjacent = pitch >= MIN_LINE_PITCH && pitch <= MAX_LINE_PITCH;
+    const isUnderHeading = (pitch * upper.fontSize) / lower.fontSize > MAX_SMALL_LINE_PITCH;
+    const isAdjacent = pitch >= MIN_LINE_PITCH && pitch <= MAX_LINE_PITCH && !isUnderHeading;
     if (!isAdjacent || lower.previous || getGapX(upper.box, lower.box) >= 0) continue;
     if (getMisalignmentX(upper.box, lower.box) <= MAX_MISALIGNMENT * upper.fontSize) return lower;
   }

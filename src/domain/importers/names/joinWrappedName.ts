@@ -1,3 +1,4 @@
+import { endsInPartialName } from './adjustNameScores';
 import { type CaptionLine, listLinesBelow } from './captionLines';
 import {
   type CaptionStyle,
@@ -65,6 +66,7 @@ function weighJoin(lineBreak: LineBreak, style: CaptionStyle): number {
   const isIncomplete = countNameWords(name.words) + name.wordsAfterComma.length < 2;
   const lastKind = (name.wordsAfterComma.at(-1) ?? name.words.at(-1))?.kind;
   if (line.text.endsWith('-') || lastKind === 'particle') return Infinity;
+  if (!line.previous && endsInPartialName(line) && hasInlineDetail(next.name)) return Infinity;
   if (!startsWithName(next) && !isDetailDeferred) return -Infinity;
   if (isIncomplete && line.text.endsWith(',')) return Infinity;
   if (style.hasOneWordPerLine && !line.previous) return Infinity;

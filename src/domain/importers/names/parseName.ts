@@ -1,5 +1,6 @@
 import type { NameWord } from './classifyWord';
-import { countNameWords, findNameInPhrase, type PhraseName } from './findNameInPhrase';
+import { countNameWords, findNameInPhrase, isCapitals, type PhraseName } from './findNameInPhrase';
+import { MAX_INITIALS_LENGTH } from './normalizeCase';
 import { NAME_LABELS } from './vocabulary';
 import { findBest } from '../statistics';
 import { getWordKey } from '../text/embeddedText';
@@ -65,6 +66,10 @@ function getWordsAfterComma(phrase: Phrase, nextPhrase: Phrase | undefined): Nam
   if (!phrase.name.endsPhrase || nextPhrase?.separatorBefore !== ',') return [];
   const { words, score } = nextPhrase.name;
   const isInitials = words.every(({ kind }) => kind === 'initial');
+  // "Dr. Okafor, NASA": capitals after a name in normal case are an organization.
+  const isAcronym =
+    words.some(({ text }) => text.length > MAX_INITIALS_LENGTH) && isCapitals(nextPhrase.text);
+  if (isAcronym && !isInitials && !isCapitals(phrase.text)) return [];
   return score >= MIN_GIVEN_NAME_SCORE || isInitials ? words : [];
 }
 
@@ -76,7 +81,8 @@ function parsePhrase(phrase: Phrase, index: number, phrases: Phrase[]): ParsedNa
   const endsLine = isLastPhrase && Boolean(phrases[lastIndex]?.name.endsPhrase);
 
   const isFamilyName = wordsAfterComma.length > 0 && countNameWords(words) === 1;
-  const isLabel = phrases[index + 1]?.separatorBefore === ':' && countNameWords(words) < 2;
+  const isLabel =
+    phrases[index + 1]?.separatorBefore === ':' && (countNameWords(words) < 2 || runsIntoText);
   const score = isFamilyName && phrase.name.score >= MIN_GIVEN_NAME_SCORE ? 1 : phrase.name.score;
   const laterFactor = isNameLabel(phrases[index - 1]) ? LABELLED_NAME_FACTOR : LATER_PHRASE_FACTOR;
   return {
