@@ -48,6 +48,10 @@ describe('the name among the lines of a caption', () => {
     expect(readGrid(captions)).toEqual(SIX_NAMES);
   });
 
+  it('joins a wrapped name that ends in a footnote mark', () => {
+    expect(readGrid(SIX_NAMES.map((name) => `${name}*`.split(' ')))).toEqual(SIX_NAMES);
+  });
+
   it('leaves out a character above a larger name', () => {
     const characters = ['Prospero', 'Miranda', 'King Alonso', 'Ariel', 'Old Gonzalo', 'Caliban'];
     const captions = SIX_NAMES.map((text, index) => [characters[index]!, { text, fontSize: 10.5 }]);

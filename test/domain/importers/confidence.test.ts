@@ -23,6 +23,12 @@ describe('the review badge', () => {
     ]);
   });
 
+  it('marks a name that ends at a misread word', () => {
+    expect(listBadgedNames(buildPage(printGrid(['Imani Rose Br0oks', ...SIX_NAMES])))).toEqual([
+      'Imani Rose',
+    ]);
+  });
+
   it('is absent when embedded text confirms a doubtful reading', () => {
     const page = buildPage(printGrid([doubtfulCaption, ...SIX_NAMES]));
     expect(listBadgedNames({ ...page, embeddedText: NAMES.join('\n') })).toEqual([]);

@@ -1,6 +1,6 @@
 import { type CaptionLine, isSentence } from './captionLines';
-import { splitWords } from './classifyWord';
 import { countNameWords } from './findNameInPhrase';
+import { getFirstWordKind } from './parseName';
 import { groupItems } from '../statistics';
 import { getWordKey } from '../text/embeddedText';
 
@@ -86,8 +86,8 @@ export function isOneWordName(line: CaptionLine | null): boolean {
 /** "Treasurer: Ada" or "Treasurer: Ada N.": a label has pushed the name's end to the next line. */
 export function endsInPartialName({ name, next }: CaptionLine): boolean {
   const isPartial = countNameWords(name.words) === 1 || name.words.at(-1)?.kind === 'initial';
-  const [nextWord] = splitWords(next?.text.replace(/[,;].*/, '') ?? '');
-  return name.phraseIndex > 0 && name.endsLine && isPartial && nextWord?.kind === 'name';
+  const nextKind = getFirstWordKind(next?.text ?? '');
+  return name.phraseIndex > 0 && name.endsLine && isPartial && nextKind === 'name';
 }
 
 /** Returns whether the line finishes a phrase that the line above it began. */

@@ -1,7 +1,6 @@
 import { isOneWordName } from './adjustNameScores';
 import { type CaptionLine, getPitch, listLinesBelow } from './captionLines';
-import { splitWords } from './classifyWord';
-import type { ParsedName } from './parseName';
+import { getFirstWordKind, type ParsedName } from './parseName';
 import { getMedian, getShare } from '../statistics';
 import { measureWord, SPACE_WIDTH } from '../text/fontSize';
 
@@ -44,7 +43,7 @@ export function hasInlineDetail({
 export function findNextNameLine(line: CaptionLine): CaptionLine | null {
   const { next } = line;
   if (!next || !line.name.endsLine || getPitch(line, next) > MAX_WRAP_PITCH) return null;
-  const kind = splitWords(next.text.replace(/[,;].*/, ''))[0]?.kind;
+  const kind = getFirstWordKind(next.text);
   return kind && ['name', 'initial', 'particle', 'suffix', 'nickname'].includes(kind) ? next : null;
 }
 

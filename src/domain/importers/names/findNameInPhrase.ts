@@ -12,6 +12,8 @@ export type PhraseName = {
   hasFinalBrackets: boolean;
   /** Whether ordinary words follow the name without a separator. */
   runsIntoText: boolean;
+  /** Whether a capitalized word with stray characters follows, which may be the name's end. */
+  precedesGarbledWord: boolean;
 };
 
 /** By the number of words, not counting particles, suffixes and nicknames. */
@@ -30,6 +32,8 @@ const MAX_LOWERCASE_WORD_COUNT = 3;
 
 /** A period after fewer letters marks an abbreviation, as in "St.". */
 const FINAL_PERIOD = /(\p{L}{4})\.$/u;
+/** Starts like a name, and is not an email address. */
+const GARBLED_WORD = /^\p{Lu}\p{Ll}[^@]*$/u;
 const NAME_KINDS: WordKind[] = ['name', 'initial', 'particle', 'suffix', 'nickname'];
 const NO_NAME: PhraseName = {
   words: [],
@@ -37,6 +41,7 @@ const NO_NAME: PhraseName = {
   endsPhrase: false,
   hasFinalBrackets: false,
   runsIntoText: false,
+  precedesGarbledWord: false,
 };
 
 export function isCapitals(text: string): boolean {
@@ -137,6 +142,7 @@ export function findNameInPhrase(phrase: string): PhraseName {
     score,
     endsPhrase: end === words.length,
     runsIntoText: words[end]?.kind === 'lowercase' || words[end]?.kind === 'common',
+    precedesGarbledWord: words[end]?.kind === 'other' && GARBLED_WORD.test(words[end].text),
     hasFinalBrackets: words.slice(end - 1, end + 1).some(({ text }) => text.startsWith('(')),
   };
 }

@@ -85,10 +85,12 @@ function weighJoin(lineBreak: LineBreak, style: CaptionStyle): number {
   ]);
 }
 
-/** Returns whether the name ends earlier than the style of the other names suggests. */
+/** Returns whether the name ends at a misread word, or earlier than the other names suggest. */
 function mayBeCutShort({ name, lines }: JoinedName, style: CaptionStyle): boolean {
   return (
-    (style.hasSeparateNames && name.runsIntoText) || (style.hasOneWordPerLine && lines.length === 1)
+    name.precedesGarbledWord ||
+    (style.hasSeparateNames && name.runsIntoText) ||
+    (style.hasOneWordPerLine && lines.length === 1)
   );
 }
 

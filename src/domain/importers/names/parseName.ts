@@ -1,4 +1,4 @@
-import type { NameWord } from './classifyWord';
+import { type NameWord, splitWords, type WordKind } from './classifyWord';
 import { countNameWords, findNameInPhrase, isCapitals, type PhraseName } from './findNameInPhrase';
 import { MAX_INITIALS_LENGTH } from './normalizeCase';
 import { NAME_LABELS } from './vocabulary';
@@ -16,6 +16,7 @@ export type ParsedName = {
   endsLine: boolean;
   hasFinalBrackets: boolean;
   runsIntoText: boolean;
+  precedesGarbledWord: boolean;
   /** Which of the line's phrases holds the name. */
   phraseIndex: number;
 };
@@ -35,7 +36,13 @@ const PHRASE_SEPARATOR = /\s*([,;:|•–—]|\s[-/·]\s|\sas\s|\.{3,})\s*/;
 const COMMA_BEFORE_SUFFIX = /,\s*(?=(?:[JS]r|[JS]R|II|III|IV)\b)/g;
 /** "Dr.Okafor". */
 const UNSPACED_ABBREVIATION = /\b(\p{Lu}\p{L}{1,3}\.)(?=\p{Lu}\p{L}{2})/gu;
-const FOOTNOTE_MARK = /[*†‡]+/g;
+/** Footnote symbols, and the zero-width spaces and soft hyphens that office programs export. */
+const STRAY_CHARACTER = /[*∗⋆†‡§✉\u00ad\u200b\ufeff]/g;
+/** "Okafor1,2", "Okafor[1]" and "Okafor’19": an affiliation or a year that is set on the name. */
+const ATTACHED_MARK =
+  /(\p{Lu}\p{L}{2,})(?:[’'[]?[\d¹²³⁴-⁹]{1,2}(?:,\d{1,2})*\]?|[#+])(?=[\s,;]|$)/gu;
+/** "Okafor/Kestrel Mill". */
+const UNSPACED_SLASH = /(\p{Ll})\/(?=\p{Lu})/gu;
 
 const NO_NAME: ParsedName = {
   words: [],
@@ -44,6 +51,7 @@ const NO_NAME: ParsedName = {
   endsLine: false,
   hasFinalBrackets: false,
   runsIntoText: false,
+  precedesGarbledWord: false,
   phraseIndex: 0,
 };
 
@@ -74,7 +82,7 @@ function getWordsAfterComma(phrase: Phrase, nextPhrase: Phrase | undefined): Nam
 }
 
 function parsePhrase(phrase: Phrase, index: number, phrases: Phrase[]): ParsedName {
-  const { words, hasFinalBrackets, runsIntoText } = phrase.name;
+  const { words, hasFinalBrackets, runsIntoText, precedesGarbledWord } = phrase.name;
   const wordsAfterComma = getWordsAfterComma(phrase, phrases[index + 1]);
   const lastIndex = wordsAfterComma.length > 0 ? index + 1 : index;
   const isLastPhrase = phrases.slice(lastIndex + 1).every(({ text }) => text === '');
@@ -92,6 +100,7 @@ function parsePhrase(phrase: Phrase, index: number, phrases: Phrase[]): ParsedNa
     endsLine,
     hasFinalBrackets,
     runsIntoText,
+    precedesGarbledWord,
     phraseIndex: index,
   };
 }
@@ -105,11 +114,20 @@ function restoreSuffixComma(words: NameWord[], text: string): NameWord[] {
   );
 }
 
+function removeMarks(text: string): string {
+  return text.replace(STRAY_CHARACTER, '').replace(ATTACHED_MARK, '$1');
+}
+
+/** Returns the kind of the line's first word, which tells whether it can continue a name. */
+export function getFirstWordKind(text: string): WordKind | undefined {
+  return splitWords(removeMarks(text).replace(/[,;].*/, ''))[0]?.kind;
+}
+
 /** Finds the name on a line, leaving out labels, IDs, pronouns, roles, degrees and sentences. */
 export function parseName(text: string, usualPhraseIndex?: number): ParsedName {
-  const cleanedText = text
+  const cleanedText = removeMarks(text)
     .replace(PRONOUNS, ' | ')
-    .replace(FOOTNOTE_MARK, '')
+    .replace(UNSPACED_SLASH, '$1 / ')
     .replace(UNSPACED_ABBREVIATION, '$1 ')
     .replace(COMMA_BEFORE_SUFFIX, ' ')
     .trim();

@@ -7,7 +7,7 @@ export const HONORIFICS = createWordSet(`
   mr mrs ms mx miss dr dra drs prof professor sir dame rev revd reverend fr hon honorable
   honourable rabbi pastor sen senator rep cllr councillor capt lt col sgt maj gen cdr adm assoc
   asst rt ing dipl mme mlle herr frau sra dott lord lady father sister judge justice mayor captain
-  colonel sergeant lieutenant councilor ambassador
+  colonel sergeant lieutenant councilor ambassador ir adv smt shri univ
 `);
 
 export const DEGREES = createWordSet(`
