@@ -3,6 +3,8 @@ import { INITIAL_PROGRESS, type Person, type PersonProgress } from '../entities/
 
 export const KNOWN_BOX = 3;
 
+const PROGRESS_KEYS = Object.keys(INITIAL_PROGRESS) as (keyof PersonProgress)[];
+
 /** Each count leaves out excluded people. */
 export type Mastery = {
   includedCount: number;
@@ -37,7 +39,10 @@ export function clearProgress({ deck, people }: DeckRecord): DeckRecord {
   };
 }
 
-/** Returns `target` with the study progress of `source`. Names, photos and membership stay. */
+/**
+ * Returns `target` with the study progress of `source`. Names, photos and membership stay. A person
+ * whose progress is equal keeps their identity, so an answer copies one person, not the deck.
+ */
 export function copyProgress(source: DeckRecord, target: DeckRecord): DeckRecord {
   const sourcePeopleById = new Map(source.people.map((person) => [person.id, person]));
   const { cardCounter, lastStudiedAt } = source.deck;
@@ -45,19 +50,11 @@ export function copyProgress(source: DeckRecord, target: DeckRecord): DeckRecord
     deck: { ...target.deck, cardCounter, lastStudiedAt },
     people: target.people.map((person) => {
       const sourcePerson = sourcePeopleById.get(person.id) ?? person;
-      return sourcePerson === person ? person : { ...person, ...pickProgress(sourcePerson) };
+      const isUnchanged =
+        sourcePerson === person || PROGRESS_KEYS.every((key) => sourcePerson[key] === person[key]);
+      if (isUnchanged) return person;
+      const progress = Object.fromEntries(PROGRESS_KEYS.map((key) => [key, sourcePerson[key]]));
+      return { ...person, ...progress };
     }),
-  };
-}
-
-function pickProgress(person: Person): PersonProgress {
-  return {
-    introducedAt: person.introducedAt,
-    isIntroductionPending: person.isIntroductionPending,
-    box: person.box,
-    correctStreak: person.correctStreak,
-    everKnown: person.everKnown,
-    lastShownAt: person.lastShownAt,
-    pendingQuizAt: person.pendingQuizAt,
   };
 }
