@@ -57,7 +57,7 @@ function DeckContent({ record }: { record: DeckRecord }): ReactElement {
   return (
     <ScreenFrame>
       <TopBar
-        title={isLargeText ? undefined : deck.name}
+        title={isLargeText && !isEmpty ? undefined : deck.name}
         subtitle={strings.common.formatPeople(people.length)}
         trailing={
           <RoundButton
