@@ -22,7 +22,7 @@ export type DeckSeed = {
   sourceFileName?: string;
 };
 
-export const PORTRAIT_SIZE: Size = { width: 900, height: 1350 };
+const PORTRAIT_SIZE: Size = { width: 900, height: 1350 };
 export const LANDSCAPE_SIZE: Size = { width: 1350, height: 900 };
 
 /** Returns `count` consecutive people, of whom the first `boxes.length` are in play. */

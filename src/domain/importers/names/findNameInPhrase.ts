@@ -19,7 +19,7 @@ export type PhraseName = {
 /** By the number of words, not counting particles, suffixes and nicknames. */
 const SCORES_BY_WORD_COUNT = [0, 0.55, 1, 1, 0.85, 0.65, 0.45];
 /** The score of a job title or heading. It is a name only if the page's arrangement says so. */
-export const UNLIKELY_NAME_SCORE = 0.1;
+const UNLIKELY_NAME_SCORE = 0.1;
 
 /** Factors of the score, by what surrounds the name. */
 const TITLED_FACTOR = 1.2;
