@@ -1,6 +1,7 @@
 import { subDays } from 'date-fns';
 
 import { MAX_THUMBNAIL_SIDE } from '@/constants/limits';
+import { KNOWN_BOX } from '@/domain/decks/progress';
 import type { Deck } from '@/domain/entities/deck';
 import { fitSize, normalizeRect, type Size } from '@/domain/entities/geometry';
 import { INITIAL_PROGRESS, type Person } from '@/domain/entities/person';
@@ -14,7 +15,6 @@ import type { CacheFiles } from '../engines/CacheFiles';
 import type { BrowserStorage } from '../storage/createBrowserStorage';
 
 const THUMBNAIL_BOUNDS: Size = { width: MAX_THUMBNAIL_SIDE, height: MAX_THUMBNAIL_SIDE };
-const KNOWN_BOX = 3;
 
 /** Earlier decks are newer, and every deck is older than its last study date. */
 function buildDeck(seed: DeckSeed, deckIndex: number): Deck {

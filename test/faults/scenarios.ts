@@ -102,5 +102,5 @@ export const SCENARIOS = {
   },
 
   'save settings': () => (services) => saveSettings({ hapticsEnabled: true }, services),
-  'delete all data': () => (services) => deleteAllData(undefined, services),
+  'delete all data': () => deleteAllData,
 } satisfies Record<string, Scenario>;

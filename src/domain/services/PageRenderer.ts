@@ -2,7 +2,7 @@ import type { Rect, Size } from '../entities/geometry';
 
 /** Reads PDFs. Page geometry is as displayed: the crop box, after the page's rotation. */
 export interface PageRenderer {
-  /** Rejects with an `PdfImportError` whose code is `encrypted` or `unreadable`. */
+  /** Rejects with a `PdfImportError` whose code is `encrypted` or `unreadable`. */
   getPageCount(pdfUri: string): Promise<number>;
   /** Returns the size in points. */
   getPageSize(pdfUri: string, pageIndex: number): Promise<Size>;

@@ -1,5 +1,6 @@
 import type { Caption } from './collectCaptions';
 import { getGap, getSideGap, type Placement } from './placement';
+import { clampNumber } from '../../entities/geometry';
 import { getFaceSize } from '../boxes';
 import type { CaptionLine } from '../names/captionLines';
 import { getMedian, getSum } from '../statistics';
@@ -57,7 +58,7 @@ function scoreLines({ face, direction, lines }: Caption): number[] {
   const maxFontSize = Math.max(0, ...plausibleLines.map((line) => line.fontSize));
   let orderFactor = 1;
   return lines.map((line) => {
-    const prominence = Math.max(MIN_PROMINENCE, Math.min(1, line.fontSize / maxFontSize));
+    const prominence = clampNumber(line.fontSize / maxFontSize, MIN_PROMINENCE, 1);
     const score =
       line.nameScore * orderFactor * prominence * getProximity({ face, line, direction });
     orderFactor *= 1 - EARLIER_NAME_DISCOUNT * Math.min(1, line.nameScore) ** 2;
@@ -95,7 +96,7 @@ function getStyleFactor(line: CaptionLine, indexScore: number, style: LineStyle)
   const minIndexFactor = line.name.score > 1 ? MIN_TITLED_INDEX_FACTOR : MIN_INDEX_FACTOR;
   return (
     (minIndexFactor + (1 - minIndexFactor) * indexScore ** INDEX_EXPONENT) *
-    Math.max(MIN_SIZE_FACTOR, Math.min(1, sizeAgreement ** 2))
+    clampNumber(sizeAgreement ** 2, MIN_SIZE_FACTOR, 1)
   );
 }
 

@@ -72,7 +72,7 @@ function assembleRoster(results: (ImportedPage | null)[]): RosterImport {
 }
 
 /**
- * Finds the people in a PDF. Rejects with an `PdfImportError`, or with another error once `signal`
+ * Finds the people in a PDF. Rejects with a `PdfImportError`, or with another error once `signal`
  * aborts. The only files that it leaves are the returned candidates' images. It keeps the PDF.
  */
 export async function importRoster(

@@ -27,7 +27,7 @@ async function assertPdfFile(pdfUri: string, storage: ImportServices['storage'])
   if (byteCount > MAX_PDF_BYTES) throw new PdfImportError({ code: 'too_large', byteCount });
 }
 
-/** Returns the page count, or rejects with an `PdfImportError` before any page is rendered. */
+/** Returns the page count, or rejects with a `PdfImportError` before any page is rendered. */
 export async function validatePdf(
   pdfUri: string,
   storage: ImportServices['storage'],

@@ -61,7 +61,7 @@ export function AppSettingsScreen(): ReactElement {
           title={text.deleteAllTitle}
           message={text.deleteAllMessage}
           confirmLabel={text.deleteAllConfirm}
-          operation={(services) => deleteAllData(undefined, services)}
+          operation={deleteAllData}
           onClose={() => setIsDeleting(false)}
         />
       )}

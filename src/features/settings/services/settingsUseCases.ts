@@ -6,7 +6,7 @@ export function saveSettings(settings: Settings, { settingsStore }: Services): P
   return settingsStore.saveSettings(settings);
 }
 
-export async function deleteAllData(_input: void, services: Services): Promise<void> {
+export async function deleteAllData(services: Services): Promise<void> {
   await services.deckStore.deleteAllData();
   await clearTemporaryFiles(services);
 }
